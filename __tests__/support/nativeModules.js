@@ -1,0 +1,1 @@
+// Stand-ins for native modules, which Jest cannot load.
