@@ -1,0 +1,3 @@
+import { buildWeb } from './index.js';
+
+await buildWeb({ log: console.log });
