@@ -76,6 +76,7 @@ module.exports = {
     ],
   },
   overrides: [
+    { files: ['*.cjs'], parserOptions: { ecmaVersion: 2022 } },
     {
       files: ['src/**', 'rules/**', 'index.js'],
       rules: {

@@ -1,0 +1,15 @@
+import { tickPart } from '../dailySet.js';
+import { XP } from '../xp.js';
+
+export const prayerDone = {
+  apply: turn => {
+    if (!('prayer' in turn.day().parts)) {
+      turn.pay(XP.prayer);
+    }
+    tickPart(turn, 'prayer');
+  },
+};
+
+export const heroViewed = {
+  apply: turn => tickPart(turn, 'hero'),
+};
