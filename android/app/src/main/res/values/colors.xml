@@ -1,0 +1,3 @@
+<resources>
+    <color name="indigo">#2B2178</color>
+</resources>
