@@ -1,0 +1,108 @@
+// Paths use only absolute M, L, Q, C and Z, so that every two numbers are a
+// point, and run clockwise, so that overlapping ones merge without holes.
+
+export const WIDTH = 400;
+export const HEIGHT = 300;
+
+export const round = value => Math.round(value * 10) / 10;
+export const times = (count, make) =>
+  Array.from({ length: count }, (_, index) => make(index));
+
+/** A template tag that rounds the numbers of a path. */
+export const path = (texts, ...numbers) =>
+  numbers.reduce(
+    (text, number, index) => text + round(number) + texts[index + 1],
+    texts[0],
+  );
+
+const radians = degrees => (degrees * Math.PI) / 180;
+
+/** The point at a distance, in degrees clockwise from straight up. */
+export const toward = ([x, y], degrees, distance) => [
+  x + Math.sin(radians(degrees)) * distance,
+  y - Math.cos(radians(degrees)) * distance,
+];
+
+export const moved = (d, { x = 0, y = 0, scale = 1, turn = 0, flip }) => {
+  const cos = Math.cos(radians(turn)) * scale;
+  const sin = Math.sin(radians(turn)) * scale;
+  const side = flip ? -1 : 1;
+  return d.replace(
+    /(-?[\d.]+) (-?[\d.]+)/g,
+    (_, u, v) =>
+      `${round(x + side * (u * cos - v * sin))} ${round(
+        y + u * sin + v * cos,
+      )}`,
+  );
+};
+
+export const polygon = points =>
+  `M${points.map(([x, y]) => path`${x} ${y}`).join('L')}Z`;
+
+export const box = (x, y, width, height) =>
+  path`M${x} ${y}L${x + width} ${y}L${x + width} ${y + height}L${x} ${
+    y + height
+  }Z`;
+
+export const oval = (x, y, rx, ry = rx) => {
+  const [left, right, top, foot] = [x - rx, x + rx, y - ry, y + ry];
+  const [u, v] = [rx * 0.552, ry * 0.552];
+  return (
+    path`M${left} ${y}C${left} ${y - v} ${x - u} ${top} ${x} ${top}` +
+    path`C${x + u} ${top} ${right} ${y - v} ${right} ${y}` +
+    path`C${right} ${y + v} ${x + u} ${foot} ${x} ${foot}` +
+    path`C${x - u} ${foot} ${left} ${y + v} ${left} ${y}Z`
+  );
+};
+
+/** Calls a path maker once for each "a b c" of a list like "a b c, d e f". */
+export const each = (make, list) =>
+  list
+    .split(',')
+    .map(numbers => make(...numbers.trim().split(' ').map(Number)))
+    .join('');
+
+/** A tapering bar with round ends. */
+export const limb = ([ax, ay], [bx, by], startRadius, endRadius) => {
+  const length = Math.hypot(bx - ax, by - ay);
+  const [ux, uy] = [(bx - ax) / length, (by - ay) / length];
+  const cap = (x, y, r) => {
+    const [sx, sy, fx, fy] = [uy * r, -ux * r, ux * r * 1.33, uy * r * 1.33];
+    return (
+      path`${x + sx} ${y + sy}C${x + sx + fx} ${y + sy + fy} ` +
+      path`${x - sx + fx} ${y - sy + fy} ${x - sx} ${y - sy}`
+    );
+  };
+  return `M${cap(bx, by, endRadius)}L${cap(ax, ay, -startRadius)}Z`;
+};
+
+export const bar = (ax, ay, bx, by, radius, endRadius = radius) =>
+  limb([ax, ay], [bx, by], radius, endRadius);
+
+export const leaf = (x, y, length, degrees, width = length * 0.36) => {
+  const middle = toward([x, y], degrees, length * 0.55);
+  const [tx, ty] = toward([x, y], degrees, length);
+  const [lx, ly] = toward(middle, degrees - 90, width);
+  const [rx, ry] = toward(middle, degrees + 90, width);
+  return path`M${x} ${y}Q${lx} ${ly} ${tx} ${ty}Q${rx} ${ry} ${x} ${y}Z`;
+};
+
+export const sparkle = (x, y, r) =>
+  path`M${x} ${y - r}Q${x} ${y} ${x + r} ${y}Q${x} ${y} ${x} ${y + r}` +
+  path`Q${x} ${y} ${x - r} ${y}Q${x} ${y} ${x} ${y - r}Z`;
+
+export const fan = (count, spread, radius, x = 0, y = 0) =>
+  times(count, index => {
+    const angle = (index * 360) / count;
+    const half = spread * (index % 2 ? 0.55 : 1);
+    return polygon([
+      [x, y],
+      toward([x, y], angle - half, radius),
+      toward([x, y], angle + half, radius),
+    ]);
+  }).join('');
+
+/** The upper half of a circle about the origin, as an open line. */
+export const arch = r =>
+  path`M${-r} 0C${-r} ${-r * 0.552} ${-r * 0.552} ${-r} 0 ${-r}` +
+  path`C${r * 0.552} ${-r} ${r} ${-r * 0.552} ${r} 0`;
