@@ -86,16 +86,17 @@ export const verseAt = (book, ref) => {
 
 /**
  * The `{chapter, verse}` of the row where a KJV reference falls, even if the
- * edition omits it; the start of the nearest chapter if no row stands for it.
+ * edition omits it. If no row stands for it, the row of the verse before.
  */
 export const placeOf = (book, ref) => {
   const entry = partsOf(book, ref)[0] ?? indexOf(book).get(ref)?.[0];
-  return entry
-    ? { chapter: entry.chapter, verse: entry.verse }
-    : {
-        chapter: Math.min(parseRef(ref).chapter, chapterCount(book)),
-        verse: 1,
-      };
+  if (entry) {
+    return { chapter: entry.chapter, verse: entry.verse };
+  }
+  const { chapter, verse } = parseRef(ref);
+  return verse > 1
+    ? placeOf(book, `${book.id}.${chapter}.${verse - 1}`)
+    : { chapter: Math.min(chapter, chapterCount(book)), verse: 1 };
 };
 
 /**

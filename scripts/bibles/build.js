@@ -24,6 +24,7 @@ export const buildBibles = async ({
   log = () => {},
   mirror = process.env.BIBLE_MIRROR,
   only,
+  stallMs,
   ...options
 } = {}) => {
   const folders = foldersOf(options);
@@ -48,7 +49,7 @@ export const buildBibles = async ({
     stale.map(
       edition =>
         edition.file &&
-        obtainArchive(edition, { ...folders, mirror, download, log }),
+        obtainArchive(edition, { ...folders, mirror, download, log, stallMs }),
     ),
   );
 
@@ -57,7 +58,7 @@ export const buildBibles = async ({
     const label = `${edition.name} (${edition.id})`;
     if (!reason) {
       log(`Building Bible ${index + 1} of ${stale.length}: ${label}`);
-      const books = compileEdition(edition, { ...folders, archive });
+      const books = compileEdition(edition, { folders, archive });
       stamps.clear(edition);
       writeBooks(folders, edition.id, books);
       stamps.save(edition);

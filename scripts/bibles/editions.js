@@ -1,19 +1,15 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { BOOKS } from '../../rules/books.js';
-import { CONTENT } from '../paths.js';
 import { namesIn, readJson } from './files.js';
 import { bookFile, foldersOf } from './folders.js';
 
-export const declaredEditions = () =>
-  readJson(path.join(CONTENT, 'editions.json'));
-
 /** Every edition's record. An import takes the place of its licensed namesake. */
-export const allEditions = ({ importDir }) => {
+export const allEditions = ({ editionsFile, importDir }) => {
   const imported = namesIn(importDir)
     .filter(name => name.endsWith('.json'))
     .map(name => readJson(path.join(importDir, name)));
-  const records = [...declaredEditions(), ...imported];
+  const records = [...readJson(editionsFile), ...imported];
   return [...new Map(records.map(record => [record.id, record])).values()];
 };
 

@@ -23,13 +23,6 @@ export const remove = target =>
 export const namesIn = folder =>
   fs.existsSync(folder) ? fs.readdirSync(folder).sort() : [];
 
-/** The paths, relative to a folder, of every file below it. */
-export const filesBelow = folder =>
-  fs
-    .readdirSync(folder, { recursive: true })
-    .filter(name => fs.statSync(path.join(folder, name)).isFile())
-    .sort();
-
 export const sha256 = data => createHash('sha256').update(data).digest('hex');
 
 export const packageFile = (...parts) =>

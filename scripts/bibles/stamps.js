@@ -1,24 +1,19 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { CONTENT, ROOT } from '../paths.js';
+import { ROOT } from '../paths.js';
+import { filesAt } from '../whenStale.js';
 import { builtBooks } from './editions.js';
-import {
-  filesBelow,
-  packageFile,
-  readJson,
-  remove,
-  sha256,
-  writeFile,
-} from './files.js';
+import { packageFile, readJson, remove, sha256, writeFile } from './files.js';
 
-const recipeFiles = () => [
-  ...[
-    path.join(ROOT, 'scripts', 'bibles'),
-    path.join(CONTENT, 'numbering'),
-  ].flatMap(folder => filesBelow(folder).map(name => path.join(folder, name))),
-  path.join(ROOT, 'rules', 'books.js'),
-  path.join(ROOT, 'rules', 'scripture.js'),
+// The code and data that decide what a built book holds.
+const RECIPE = [
+  'scripts/bibles',
+  'content/numbering',
+  'rules/books.js',
+  'rules/scripture.js',
 ];
+
+const recipeFiles = () => RECIPE.flatMap(at => filesAt(path.join(ROOT, at)));
 
 /** Remembers, for one output folder, what each edition was last built from. */
 export const openStamps = folders => {

@@ -2,7 +2,7 @@ import { inflateSync } from 'node:zlib';
 import { unzipSync } from 'fflate';
 import { BOOKS } from '../../../rules/books.js';
 import { span } from '../../../rules/scripture.js';
-import { kjvLengths } from '../kjvLengths.js';
+import { kjvLengths } from '../numbering/lengths.js';
 
 const FIRST_GOSPEL = BOOKS.indexOf('MAT');
 const TESTAMENTS = {

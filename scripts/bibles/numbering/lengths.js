@@ -1,4 +1,4 @@
-import { readKjvPackage } from './formats/kjvPackage.js';
+import { readKjvPackage } from '../formats/kjvPackage.js';
 
 /** The number of each chapter's last verse, from a book's rows. */
 export const lengthsOf = rows => {
