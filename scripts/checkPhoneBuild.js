@@ -3,8 +3,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { parseArgs, parseEnv } from 'node:util';
-import { CATALOG } from './fonts/characters.js';
-import { BUILT_FONTS, ROOT } from './paths.js';
+import { BUILT_CONTENT, BUILT_FONTS, ROOT } from './paths.js';
 
 const { values: flags } = parseArgs({
   options: { release: { type: 'boolean' } },
@@ -18,8 +17,9 @@ const { API_URL = '' } = fs.existsSync(envPath)
   : {};
 
 const problems = [
-  ![CATALOG, BUILT_FONTS].every(fs.existsSync) &&
-    'The Bibles, lessons and fonts are not built. Run `npm run content`.',
+  ![path.join(BUILT_CONTENT, 'catalog.json'), BUILT_FONTS].every(
+    fs.existsSync,
+  ) && 'The Bibles, lessons and fonts are not built. Run `npm run content`.',
   !API_URL && `${envFile} sets no API_URL. Start from .env.example.`,
   API_URL &&
     flags.release &&
