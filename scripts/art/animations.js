@@ -1,10 +1,9 @@
-import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { ROOT } from '../paths.js';
 import { celebrations } from './lottie/celebrations.js';
+import { writeFormatted } from './writeFormatted.js';
 
 for (const [name, lottie] of celebrations()) {
   const file = path.join(ROOT, 'src/assets/animations', `${name}.json`);
-  writeFileSync(file, `${JSON.stringify(lottie)}\n`);
-  console.log(file);
+  writeFormatted(file, JSON.stringify(lottie));
 }

@@ -1,12 +1,11 @@
 // Copies the few game-icons.net shapes that the kit uses into the app, so that
 // the icon package is not bundled.
-import { writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { Resvg } from '@resvg/resvg-js';
-import prettier from 'prettier';
 import { moved } from '../../src/ui/art/kit/geometry.js';
 import { ROOT } from '../paths.js';
+import { writeFormatted } from './writeFormatted.js';
 
 const USED =
   'algae amphora camel coral dead-wood deer dolphin flamingo fox hummingbird jellyfish rabbit reed sea-turtle swan wheat'.split(
@@ -38,5 +37,4 @@ const source = `// Written by \`npm run art:icons\`. Shapes from game-icons.net,
 export const ICONS = ${JSON.stringify(
   Object.fromEntries(USED.map(name => [name, kitPath(name)])),
 )};`;
-const style = await prettier.resolveConfig(TARGET);
-writeFileSync(TARGET, prettier.format(source, { ...style, filepath: TARGET }));
+writeFormatted(TARGET, source);

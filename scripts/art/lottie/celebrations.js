@@ -115,7 +115,7 @@ const level = () => [
   ),
   ...twinkles(70, [
     [-20, 70, 16],
-    [100, 96, 11],
+    [124, 96, 11],
     [236, 104, 12],
   ]),
 ];
@@ -135,8 +135,8 @@ const heroRays = (offset, reach, half) =>
 
 const hero = () => [
   ...[
-    [104, 30],
-    [114, 50],
+    [101, 28],
+    [113, 52],
   ].map(([radius, width]) =>
     layer([shape(oval(0, 0, radius), stroke(GOLD, width))], {
       opacity: keys({ 10: 0, 50: 10 }),
@@ -145,7 +145,7 @@ const hero = () => [
   layer([shape(heroRays(15, 124, 5), fill(ORANGE))], {
     opacity: keys({ 22: 0, 40: 100 }),
     scale: keys({ 22: 88, 48: 106, 66: 100 }),
-    turn: keys({ 22: 45, 140: 0 }),
+    turn: keys({ 12: -60, 140: 0 }),
   }),
   layer([shape(heroRays(0, 140, 6), fill(GOLD))], {
     opacity: keys({ 12: 0, 28: 100 }),

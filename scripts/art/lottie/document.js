@@ -81,31 +81,37 @@ const subpath = text => {
   };
 };
 
-const transform = (
-  { at = [0, 0], scale = 100, turn = 0, opacity = 100 },
-  origin,
-) => ({
-  a: property([0, 0]),
-  p: property(at, point => point.map(value => value + origin)),
-  s: property(scale, size => (Array.isArray(size) ? size : [size, size])),
+// A layer's vectors have a third axis, and a group's do not.
+const transform = ({ at = [0, 0], scale = 100, turn = 0, opacity = 100 }) => ({
+  a: property([0, 0, 0]),
+  p: property(at, ([x, y]) => [x + SIDE / 2, y + SIDE / 2, 0]),
+  s: property(scale, size => [
+    ...(Array.isArray(size) ? size : [size, size]),
+    100,
+  ]),
   r: property(turn),
   o: property(opacity),
 });
 
+const UNMOVED = {
+  ty: 'tr',
+  a: property([0, 0]),
+  p: property([0, 0]),
+  s: property([100, 100]),
+  r: property(0),
+  o: property(100),
+};
+
 /** A path of the drawing kit, with its fill, stroke or trim. */
 export const shape = (d, ...styles) => ({
   ty: 'gr',
-  it: [
-    ...d.match(/M[^M]+/g).map(subpath),
-    ...styles,
-    { ty: 'tr', ...transform({}, 0) },
-  ],
+  it: [...d.match(/M[^M]+/g).map(subpath), ...styles, UNMOVED],
 });
 
 /** Shapes, back to front, that move together about the picture's centre. */
 export const layer = (shapes, motion = {}) => ({
   ty: 4,
-  ks: transform(motion, SIDE / 2),
+  ks: transform(motion),
   shapes: [...shapes].reverse(),
   ip: 0,
   op: FRAMES + 1,

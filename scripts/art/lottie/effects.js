@@ -28,9 +28,7 @@ export const pop = start =>
 
 export const sunburst = start =>
   layer(
-    [142, 120, 100].map(radius =>
-      shape(fan(16, 6, radius), fill(PALE_GOLD, 9)),
-    ),
+    [142, 120, 100].map(radius => shape(fan(16, 6, radius), fill(GOLD, 11))),
     {
       scale: keys({ [start]: 0, [start + 26]: 100 }),
       turn: keys({ [start]: -50, 140: 0 }),

@@ -69,12 +69,13 @@ const drawPieces = (items, light, ground) =>
     drawPiece(item, ground).map(shape => light(shape, item.tone)),
   );
 
-const drawLayer = (layer, light) => {
+const drawLayer = (layer, palette, depth) => {
   const { land, seed, y, pieces = [] } = layer;
-  const { ground, shapes } = LANDS[land](
+  const { ground, shapes, haze } = LANDS[land](
     layer,
     randomFor(`${y} ${land}`, seed),
   );
+  const light = lightingAt(palette, depth, haze);
   const shadows = faint(0.2, flat('shade', ...shadowsOf(pieces, ground)));
   return [
     ...[...shapes, shadows].map(shape => light(shape)),
@@ -91,7 +92,7 @@ export const drawScene = ({ palette: name, sky = [], layers }) => {
     flat(downward(0, layers[0].y, ...skyStops), box(0, 0, WIDTH, HEIGHT)),
     ...drawPieces(sky, lightingAt(palette, 1)),
     ...layers.flatMap((layer, index) =>
-      drawLayer(layer, lightingAt(palette, depthOf(layer, index))),
+      drawLayer(layer, palette, depthOf(layer, index)),
     ),
   ].filter(shape => shape.d);
 };

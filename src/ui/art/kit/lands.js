@@ -1,8 +1,8 @@
 import { HEIGHT, WIDTH, bar, oval, path, polygon, times } from './geometry.js';
 import { downward, faint, flat, line } from './paint.js';
 
-// A land is ({y, rise, x}, random) => {ground, shapes}. `ground(x)` is the
-// height of its surface: the outline is drawn from it, and pieces stand on it.
+// A land is ({y, rise, x}, random) => {ground, shapes, haze?}. `ground(x)` is
+// the height of its surface: the outline is drawn from it, and pieces stand on it.
 
 const outline = (ground, step = 8) =>
   `M${times(WIDTH / step + 1, i => path`${i * step} ${ground(i * step)}`).join(
@@ -115,6 +115,7 @@ const lake = ({ y, x: glare = WIDTH / 2 }, random) => {
   const ground = () => y;
   return {
     ground,
+    haze: 0,
     shapes: [
       water(outline(ground, WIDTH), y, HEIGHT + 30),
       faint(0.6, flat('light', ...glints)),
@@ -135,6 +136,7 @@ const waves = ({ y, rise = 10 }, random) => {
   const edge = outline(ground, 4);
   return {
     ground,
+    haze: 0,
     shapes: [
       water(edge, y - rise, Math.min(y + 130, HEIGHT + 20)),
       line('waterLit', 0.8 + rise / 12, edge),

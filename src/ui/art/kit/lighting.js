@@ -7,11 +7,11 @@ const along = ([far, middle, near], depth) =>
  * The light at a depth, from 0 (far) to 1 (near): a function that gives a shape
  * its final colours. With a `tone`, the shape becomes a silhouette of it.
  */
-export const lightingAt = (palette, depth) => {
+export const lightingAt = (palette, depth, haze = 0.6) => {
   const { light, shade, cloud, tint } = palette;
   const land = along(palette.land, depth);
   const water = along(palette.water, depth);
-  const hazy = colour => mix(colour, palette.land[0], (1 - depth) ** 2 * 0.7);
+  const hazy = colour => mix(colour, palette.land[0], (1 - depth) ** 3 * haze);
   const inks = {
     light,
     shade,
@@ -21,7 +21,7 @@ export const lightingAt = (palette, depth) => {
     landLit: mix(land, light, 0.26),
     landDark: mix(land, shade, 0.3),
     landFoot:
-      depth < 0.6 ? mix(land, palette.sky[3], 0.4) : mix(land, shade, 0.4),
+      depth < 0.6 ? mix(land, palette.sky[3], 0.4) : mix(land, shade, 0.34),
     water,
     waterLit: mix(water, light, 0.45),
     waterDeep: mix(water, palette.water[2], 0.85),

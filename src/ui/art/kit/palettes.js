@@ -73,7 +73,7 @@ export const PALETTES = {
   }),
   desert: palette({
     sky: '#2f9cc9 #83cfdc #ffe9bd #ffd497',
-    land: '#eab996 #e8a864 #c4733f',
+    land: '#e3ab94 #f2c27e #e6a660',
     water: '#bfeee6 #56bfcf #2585a8',
     light: '#fffbe4',
     cloud: '#fffaf0',
@@ -97,7 +97,7 @@ export const PALETTES = {
     water: '#ffbc7a #cf5c7c #4c2a78',
     light: '#fff4c8',
     cloud: '#ffab8a',
-    leaf: '#55604f',
+    leaf: '#35805c',
     tint: '#ffe2cc',
     shade: '#301238',
   }),

@@ -6,9 +6,10 @@ import {
   EYE,
   FACE,
   HEADCLOTH,
-  LONG_HAIR,
   MARK,
+  PARTED_HAIR,
   SHORT_HAIR,
+  TRESSES,
 } from './heads.js';
 import { POSES, STANCES } from './poses.js';
 import { PROPS } from './props.js';
@@ -23,7 +24,7 @@ const hem = y =>
 export const CLOTHES = {
   robe: { skirt: 'long', sleeves: true, colour: '#d9604a' },
   tunic: { skirt: 'short', colour: '#e8d0a0' },
-  skins: { skirt: 'short', colour: '#c48a52', trim: hem(20) },
+  skins: { skirt: 'short', colour: '#e8c48c', trim: hem(20) },
   leaves: {
     skirt: 'short',
     colour: '#62b84e',
@@ -44,12 +45,12 @@ const armFrom = (shoulder, [upper, lower]) => {
 
 const drawPerson = (
   item,
-  { hairstyle, hair: usualHair, headSize = 1.08, longSkirt },
+  { hairstyle, hair: usualHair, tresses = '', headSize = 1.08, longSkirt },
 ) => {
   const {
     pose = 'stand',
     wears = 'robe',
-    skin = '#c98a5e',
+    skin = '#c4825a',
     hair = usualHair,
     holds,
     marked,
@@ -66,6 +67,7 @@ const drawPerson = (
   ];
   const [x, y] = toward(hip, lean + nod / 8, 31 + 7.4 * headSize);
   const onHead = d => moved(d, { x, y, turn: lean + nod, scale: headSize });
+  const hanging = d => moved(d, { x, y, turn: lean, scale: headSize });
   const onBack = d => moved(d, { x: hip[0], y: hip[1], turn: lean });
   const [handX, handY] = arms[1].hand;
   const held = holds ? PROPS[holds]() : [];
@@ -90,7 +92,7 @@ const drawPerson = (
         arm => oval(...arm.hand, 2.7) + (clothes.sleeves ? '' : arm.bare),
       ),
     ),
-    flat(hair, onHead(hairstyle + EYE)),
+    flat(hair, onHead(hairstyle + EYE), headcloth ? '' : hanging(tresses)),
     flat(headcloth, headcloth ? onHead(HEADCLOTH) : ''),
     shining(flat('#fff3b0', marked ? onHead(MARK) : '')),
   ].filter(shape => shape.d);
@@ -105,6 +107,11 @@ export const PEOPLE = {
   man: person({ hairstyle: SHORT_HAIR + BEARD, hair: DARK_HAIR }),
   youth: person({ hairstyle: SHORT_HAIR, hair: DARK_HAIR }),
   elder: person({ hairstyle: SHORT_HAIR + BEARD, hair: '#f6f2ee' }),
-  woman: person({ hairstyle: LONG_HAIR, hair: DARK_HAIR, longSkirt: true }),
+  woman: person({
+    hairstyle: PARTED_HAIR,
+    tresses: TRESSES,
+    hair: DARK_HAIR,
+    longSkirt: true,
+  }),
   child: person({ hairstyle: SHORT_HAIR, hair: DARK_HAIR, headSize: 1.5 }),
 };

@@ -1,4 +1,4 @@
-import { bar, box, each, oval, path, times } from '../geometry.js';
+import { bar, box, each, path, times } from '../geometry.js';
 import { downward, flat, line, shining } from '../paint.js';
 import { standing } from './kinds.js';
 
@@ -33,7 +33,7 @@ const afloat = () => [
 const boarding = () => [
   ...afloat(),
   shining(flat('#ffdf8a', 'M-52 -16L-52 -38Q-39 -56 -26 -38L-26 -16Z')),
-  flat(PALE, 'M-52 -17L-26 -17L-78 8L-122 8Z'),
+  flat(PALE, 'M-52 -17L-26 -17L-70 12L-124 12Z'),
 ];
 
 const frame = () => [
@@ -67,7 +67,7 @@ const frame = () => [
   flat(
     DARK,
     each(bar, '-84 -18 -98 0 1.8, 84 -18 100 0 1.8'),
-    each(oval, '-50 0 4, 0 0 4, 50 0 4'),
+    each(box, '-58 -2 16 5, -8 -2 16 5, 42 -2 16 5'),
   ),
 ];
 

@@ -1,4 +1,14 @@
-import { arch, each, fan, oval, sparkle, times, toward } from '../geometry.js';
+import {
+  arch,
+  bar,
+  each,
+  fan,
+  moved,
+  oval,
+  sparkle,
+  times,
+  toward,
+} from '../geometry.js';
 import {
   downward,
   faint,
@@ -39,10 +49,16 @@ export const LIGHTS = {
     ),
   ]),
 
-  star: floating(() => [
-    flat('light', sparkle(0, 0, 50), oval(0, 0, 13)),
-    faint(0.16, flat('light', oval(0, 0, 36))),
-  ]),
+  star: floating(() =>
+    [
+      faint(0.12, flat('light', oval(0, 0, 34))),
+      flat(
+        '#ffffff',
+        sparkle(0, 0, 50),
+        moved(sparkle(0, 0, 30), { turn: 45 }),
+      ),
+    ].map(shining),
+  ),
 
   rays: floating(() => [
     flat(
@@ -82,7 +98,7 @@ export const LIGHTS = {
       flat(
         colour,
         ...times(count, index => {
-          const [x, y] = toward([0, 0], index * 137.5, 14 + random() * 36);
+          const [x, y] = toward([0, 0], index * 137.5, 32 + random() * 18);
           return index % 3
             ? oval(x, y, 0.5 + random() * 0.6)
             : sparkle(x, y, 2.5 + random() * 2.5);
@@ -103,30 +119,32 @@ export const LIGHTS = {
     ),
   ),
 
-  world: floating(() => [
+  world: floating(({ colour = '#6fd67e' }) => [
     glowAt('#7fd4ff', 120, 0.9),
     flat(
       outward(
         [-20, -24],
         86,
-        [0, '#a5f0ff'],
-        [0.45, '#2f9be8'],
-        [1, '#1c2a94'],
+        [0, '#8fe4ff'],
+        [0.45, '#2a7fe0'],
+        [1, '#161c7a'],
       ),
       oval(0, 0, 50),
     ),
     flat(
-      downward(-45, 45, [0, '#b4f28a'], [1, '#1f9478']),
+      downward(-45, 45, [0, colour], [1, colour, 0.45]),
       'M-33 -36Q-18 -49 -4 -44Q4 -38 -6 -32Q-2 -22 -14 -20Q-22 -18 -19 -10Q-4 -10 -2 2Q-2 12 -11 19Q-13 34 -21 36Q-24 20 -30 10Q-35 0 -28 -8Q-46 -18 -33 -36Z',
       'M18 -36Q30 -42 40 -28Q49 -14 48 -2Q40 -8 38 2Q38 20 27 28Q19 22 21 8Q8 4 11 -8Q13 -16 24 -16Q12 -24 18 -36Z',
       each(oval, '8 33 5 3, 7 -25 3 2'),
     ),
     faint(
-      0.75,
-      line(
+      0.6,
+      flat(
         '#ffffff',
-        3,
-        'M-44 -2Q-34 2 -24 1M-10 -14Q2 -12 12 -17M4 20Q16 21 28 16M-26 27Q-16 31 -6 30',
+        each(
+          bar,
+          '-44 0 -26 0 1.8, -36 3 -18 3 1.8, -6 -16 12 -16 1.6, 2 -13 20 -13 1.6, 2 18 20 18 1.8, -6 21 12 21 1.8',
+        ),
       ),
     ),
     faint(

@@ -97,11 +97,7 @@ export const OBJECTS = {
   }),
 
   droppedCrook: standing(0, () => [
-    flat(
-      '#f2e6d0',
-      'M-34 0Q-28 -14 -12 -12Q0 -18 12 -9Q22 -7 26 2Q-4 8 -34 0Z',
-    ),
-    line('#4a2a24', 3, 'M-50 7L40 -6C56 -9 52 -22 38 -17'),
+    line('#4a2a24', 3.4, 'M-50 4L40 -4C56 -6 54 -20 38 -16'),
   ]),
 
   speech: floating(

@@ -54,14 +54,22 @@ export const WEATHER = {
     ),
   ]),
 
-  cloudbank: floating(() => {
-    const billows = rise =>
+  cloudbank: floating(() => [
+    flat(
+      downward(-20, 26, [0, 'cloud', 0.7], [1, 'cloudLit', 0.55]),
       each(
-        (x, y, r) => oval(x, y + rise, r),
-        '-44 2 9, -30 5 12, -12 7 14, 8 5 13, 26 3 11, 41 0 8, -30 -8 13, -6 -10 17, 20 -8 13',
-      );
-    return [flat('cloudLit', billows(2)), flat('cloud', billows(0))];
-  }),
+        oval,
+        '-52 9 9 4, -38 12 12 6, -20 16 12 7, 0 14 14 7, 20 16 11 6, 37 11 12 6, 53 6 9 4, 0 0 50 14',
+      ),
+    ),
+    flat(
+      downward(-8, 22, [0, 'cloud'], [1, 'cloudLit']),
+      each(
+        oval,
+        '-45 2 8 5, -33 5 9 7, -20 6 8 7, -7 9 10 8, 7 7 8 7, 19 6 9 7, 31 3 8 6, 42 0 8 5, -30 -6 13 10, -6 -9 20 15, 22 -7 15 11',
+      ),
+    ),
+  ]),
 
   wind: floating(() => [
     faint(
@@ -101,8 +109,8 @@ export const WEATHER = {
       'light',
       ...times(130, index => {
         const angle = index / 8;
-        const reach = 56 - index * 0.26 + random() * 6;
-        const y = Math.sin(angle) * 9 - index * 0.72 + random() * 4;
+        const reach = 52 - index * 0.18 + random() * 6;
+        const y = Math.sin(angle) * 9 - index * 0.4 + random() * 4;
         return sparkle(
           Math.cos(angle) * reach,
           y,

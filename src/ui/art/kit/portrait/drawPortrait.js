@@ -84,14 +84,10 @@ const framed = (portrait, ground, rim, width) => [
   ...badge(portrait.emblem, rim),
 ];
 
-const veiled = shape => {
-  const dim = colour => mix(colour, '#4b4a94', 0.8);
-  const stops = shape.paint.stops?.map(([at, colour]) => [at, dim(colour)]);
-  return {
-    ...shape,
-    paint: stops ? { ...shape.paint, stops } : dim(shape.paint),
-  };
-};
+const veiled = shape => ({
+  ...shape,
+  paint: mix(shape.paint, '#2c2a78', 0.84),
+});
 
 const FORMS = {
   plain: portrait => framed(portrait, portrait.ground, '#fff6e4', 3.4),
@@ -100,7 +96,8 @@ const FORMS = {
     flat('#ffffff', each(sparkle, '16 17 11, 86 24 6.5, 10 66 5')),
   ],
   locked: portrait => [
-    ...[...backdrop(portrait.ground), ...bust(portrait)].map(veiled),
+    ...backdrop('#7472c4'),
+    ...bust(portrait).map(veiled),
     line('#8f8ecb', 3.4, oval(50, 50, 47.8)),
     flat('#8f8ecb', oval(80, 80, 18.5)),
     flat('#2a2874', oval(80, 80, 16)),
