@@ -2,10 +2,9 @@ const OPENING_CAPITALS = /^[¡¿]?\p{Lu}+(?: \p{Lu}+)*(?!\p{L})/u;
 
 // The names that stand second in an opening, and so keep their capital.
 const NAMES = new Set(
-  `Abraham Anna Athalía Balaam Booz Coré David Jacob Jehová Jesús Joram Josaphat
-  José Josías Josué Moisés Pashur Roboam Salomón Samuel Sarai Saulo`.split(
-    /\s+/,
-  ),
+  `Abraham Achâb Anna Athalía Balaam Booz Coré David Ezechîas Jacob Jehová Jesús
+  Joram Josaphat José Josías Josué Moisés Pashur Roboam Salomón Samuel Sarai
+  Saulo`.split(/\s+/),
 );
 
 const capitalised = word =>
