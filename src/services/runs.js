@@ -1,0 +1,83 @@
+import { offerArtwork, offerQuiz } from '../../rules/offers.js';
+import { recordKeys } from '../../rules/records.js';
+import { stepsLeft } from '../../rules/run.js';
+
+// A lesson's run is kept under the lesson's id, which has no colon.
+export const QUIZ = ':quiz';
+
+/** Begins, resumes and finishes runs of lessons and of the quiz. */
+export const openRuns = async ({
+  catalog,
+  stored,
+  learner,
+  record,
+  clock,
+  newId,
+}) => {
+  let places = (await stored.read()) ?? {};
+
+  const remember = (slot, place) => {
+    places = { ...places, [slot]: place };
+    stored.keep(places);
+  };
+
+  const recordOf = place =>
+    learner.get().records.get(recordKeys.run(place.runId));
+
+  const isUnderWay = slot => {
+    const place = places[slot];
+    const run = place && recordOf(place);
+    return Boolean(run) && !run.finishedOn && place.steps.every(catalog.step);
+  };
+
+  const begin = slot => {
+    const steps =
+      slot === QUIZ
+        ? offerQuiz(catalog, learner.get(), clock.now())
+        : catalog.lesson(slot).steps;
+    const runId = newId();
+    record('runStarted', { runId });
+    remember(slot, {
+      runId,
+      cursor: 0,
+      steps: steps.map(({ lessonId, stepIndex }) => ({ lessonId, stepIndex })),
+    });
+  };
+
+  const open = slot => {
+    if (!isUnderWay(slot)) {
+      begin(slot);
+    }
+    const place = places[slot];
+    const { runId } = place;
+    const steps = place.steps.map(catalog.step);
+    let { cursor } = place;
+
+    return {
+      runId,
+      steps,
+      tally: () => recordOf(place),
+      left: () => stepsLeft(steps, recordOf(place), cursor),
+
+      pass: step => {
+        cursor = Math.max(cursor, steps.indexOf(step) + 1);
+        remember(slot, { ...place, cursor });
+      },
+
+      answer: ({ lessonId, stepIndex }, correct) =>
+        record('answer', { runId, lessonId, stepIndex, correct }),
+
+      finish: () => {
+        remember(slot, undefined);
+        return slot === QUIZ
+          ? record('quizDone', {
+              runId,
+              artworkId: offerArtwork(catalog, learner.get(), runId)?.sceneId,
+            })
+          : record('lessonDone', { runId, lessonId: slot });
+      },
+    };
+  };
+
+  return { isUnderWay, open };
+};
