@@ -1,4 +1,4 @@
-import { tidy } from '../../../scripts/bibles/cleaning/text.js';
+import { cleanBook } from '../../../scripts/bibles/cleaning/cleanBook.js';
 import { readUsfm } from '../../../scripts/bibles/usfm/readUsfm.js';
 
 const usfm = String.raw;
@@ -14,10 +14,11 @@ const read = (...texts) =>
 const OPENING = '\\id GEN\n\\c 1\n\\p\n';
 
 const textsOf = body =>
-  read(OPENING + body).books.GEN.map(row => tidy(row.text));
+  cleanBook('NEW', 'GEN', read(OPENING + body).books.GEN).map(row => row.text);
 
 test.each([
   ['a footnote', usfm`\v 1 One\f + \fr 1:1 \ft Or \+nd X\+nd*\f*, two.`],
+  ['a spaced note', usfm`\v 1 One \f + \ft Or\f*,~two.`],
   ['a cross reference', usfm`\v 1 \x - \xo 1:1 \xt Ps 8\x*One, two.`],
   ['word attributes', usfm`\v 1 \w One|strong="H1"\w*, \wj \+w two|x\+w*.\wj*`],
   [

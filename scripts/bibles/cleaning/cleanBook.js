@@ -78,9 +78,18 @@ const STEPS = {
   ADB: [replacing(LOST_SPACE)],
 };
 
+// An import loses only the gap that a note leaves before a comma or full stop (not
+// those of ". . ."), and no-break spaces that would fuse words into one tile.
+const IMPORT_STEPS = [
+  replacing(
+    [/(?<!\.) (?=[,.](?!\s?\.))/g, ''],
+    [/(?<!«)\u00a0(?=\p{L})/gu, ' '],
+  ),
+];
+
 /** A book's rows without the defects of that edition's source. */
 export const cleanBook = (editionId, bookId, rows) =>
-  [replacing(), ...(STEPS[editionId] ?? [])].reduce(
+  [replacing(), ...(STEPS[editionId] ?? IMPORT_STEPS)].reduce(
     (cleaned, step) => step(cleaned, bookId),
     rows,
   );
