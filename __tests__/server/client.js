@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { startServer } from '../support/server.js';
+import { content } from './events.js';
 
 export const PASSWORD = 'a lamp to my feet';
 
@@ -56,3 +58,21 @@ export const signIn = (url, email, password = PASSWORD) =>
 /** Holds `Date.now` at a moment, for the server and the test alike. */
 export const setClock = time =>
   jest.spyOn(Date, 'now').mockReturnValue(new Date(time).getTime());
+
+export const START = Date.parse('2027-01-04T12:00:00Z');
+
+export const iso = time => new Date(time).toISOString();
+
+/** Gives each test of a file a new server, with the clock held at START. */
+export const serverPerTest = options => {
+  const server = {};
+  beforeEach(async () => {
+    setClock(START);
+    Object.assign(server, await startServer({ content, ...options }));
+  });
+  afterEach(async () => {
+    await server.close();
+    jest.restoreAllMocks();
+  });
+  return server;
+};

@@ -1,30 +1,20 @@
 import { DAY, MINUTE } from '../../rules/dates.js';
-import { startServer } from '../support/server.js';
-import { phoneOf, setClock, signIn, signUp } from './client.js';
 import {
-  answer,
-  content,
-  dailySet,
-  event,
-  lesson,
-  statusesOf,
-} from './events.js';
+  iso,
+  phoneOf,
+  serverPerTest,
+  setClock,
+  signIn,
+  signUp,
+  START,
+} from './client.js';
+import { answer, dailySet, event, lesson, statusesOf } from './events.js';
 
-const START = Date.parse('2027-01-04T12:00:00Z');
-const iso = time => new Date(time).toISOString();
-
-let server;
+const server = serverPerTest();
 let phone;
 
 beforeEach(async () => {
-  setClock(START);
-  server = await startServer({ content });
   phone = await signUp(server.url);
-});
-
-afterEach(async () => {
-  await server.close();
-  jest.restoreAllMocks();
 });
 
 const storedEvents = () => server.db.selectFrom('events').selectAll().execute();
