@@ -7,7 +7,7 @@ import { cardRefs, lessonsByBook, textOf } from './lessons.js';
 
 // Word banks come from these books: story, poetry and letters, with few lists
 // of names. A fixed sample keeps the build quick however many lessons there are.
-const SAMPLE = 'GEN EXO 1SA PSA PRO MAT LUK JHN ACT ROM'.split(' ');
+const SAMPLE = 'GEN 1SA PSA PRO ISA MAT LUK JHN ACT ROM'.split(' ');
 
 const sampleOf = (edition, bible) =>
   [...SAMPLE.filter(id => edition.books.includes(id)), ...edition.books]

@@ -8,9 +8,10 @@ export const splitPlural = key => ({
   form: key.match(PLURAL_SUFFIX)?.[1],
 });
 
+export const pluralRules = code => new Intl.PluralRules(LANGUAGES[code].locale);
+
 export const pluralForms = code =>
-  new Intl.PluralRules(LANGUAGES[code].locale).resolvedOptions()
-    .pluralCategories;
+  pluralRules(code).resolvedOptions().pluralCategories;
 
 /**
  * Spanish, French, Italian and Portuguese use `_many` only for millions, so a

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { z } from 'zod';
 import { BOOKS } from '../../rules/books.js';
 import { LANGUAGE_CODES } from '../../rules/languages.js';
+import { portraitSchema, sceneSchema } from '../../src/ui/art/schema.js';
 import { namesIn, readJson } from '../bibles/files.js';
 import { CONTENT } from '../paths.js';
 import { ContentError } from './contentError.js';
@@ -72,7 +73,7 @@ export const readLanguage = (code, root = CONTENT) => ({
 });
 
 /** The languages that have a folder, by code. */
-export const readLanguages = (root = CONTENT) =>
+const readLanguages = (root = CONTENT) =>
   Object.fromEntries(
     LANGUAGE_CODES.filter(code => fs.existsSync(path.join(root, code))).map(
       code => [code, readLanguage(code, root)],
@@ -88,10 +89,16 @@ export const readSources = (root = CONTENT) => {
     ),
     heroes: readFile(root, 'heroes.json', heroesSchema),
     prayers: readFile(root, 'prayers.json', prayersSchema),
-    scenes: readByBook(root, 'scenes', z.any()),
-    portraits: fs.existsSync(path.join(root, 'portraits.json'))
-      ? parseFile(root, 'portraits.json')
-      : {},
+    scenes: readByBook(root, 'scenes', z.record(z.string(), sceneSchema)),
+    portraits: readFile(
+      root,
+      'portraits.json',
+      z.record(z.string(), portraitSchema),
+    ),
     languages: readLanguages(root),
   };
 };
+
+/** A language's name for each book, without the aliases. */
+export const bookNames = ({ books = {} }) =>
+  Object.fromEntries(Object.entries(books).map(([id, { name }]) => [id, name]));

@@ -5,6 +5,7 @@ import { MAX_TILES, MIN_TILES } from './exercises/order.js';
 import { studyUsage } from './exercises/usage.js';
 import { cardRefs, lessonsByBook, textOf } from './lessons.js';
 import { withManyForms } from './plurals.js';
+import { bookNames } from './sources.js';
 
 const NEEDS = {
   order: `a clause of ${MIN_TILES} to ${MAX_TILES} words for its order step`,
@@ -32,7 +33,7 @@ const stringsOf = (code, { lessons, languages }) => {
   return {
     ...withManyForms(language.areas, code),
     refusals: language.refusals && withManyForms(language.refusals, code),
-    books: mapValues(language.books ?? {}, ({ name }) => name),
+    books: bookNames(language),
     heroes: language.heroes,
     prayers: language.prayers,
     lessons: Object.fromEntries(

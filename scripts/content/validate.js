@@ -87,7 +87,7 @@ const exactKeys = (...given) => [
 const inBook = (lessons, book) =>
   lessons.filter(lesson => lesson.book === book);
 
-export const artRules = ({ lessons, scenes, heroes, portraits }) => [
+const artRules = ({ lessons, scenes, heroes, portraits }) => [
   ...BOOKS.flatMap(book =>
     exactKeys(
       `scenes/${book}.json`,
@@ -130,7 +130,7 @@ function* textRules({ lessons, heroes, languages }) {
   }
 }
 
-const RULES = [lessonRules, heroRules, prayerRules, textRules];
+const RULES = [lessonRules, heroRules, prayerRules, artRules, textRules];
 
 /** Throws at the first place where the files disagree with one another. */
 export const validateSources = (sources, isVerse) => {

@@ -1,54 +1,71 @@
-import { neighbours } from './usage.js';
+import { EDGE, neighbours } from './usage.js';
 
-export const DISTRACTOR_COUNT = 3;
+const DISTRACTOR_COUNT = 3;
 
 const WEIGHTS = {
   company: 4,
-  form: 2,
-  seenAfterLeft: 1.2,
-  seenBeforeRight: 0.6,
-  sharedLetter: 0.1,
+  form: 3,
+  seenOnLeft: 1.4,
+  seenOnRight: 0.5,
+  commonness: 0.8,
+  sharedLetter: 0.08,
   lengthGap: -0.06,
 };
 
-const sharedEnding = (a, b) =>
-  [1, 2, 3].filter(size => a.slice(-size) === b.slice(-size)).length;
+const sharedEnding = (a, b) => {
+  let size = 0;
+  while (size < 3 && a.at(-1 - size) === b.at(-1 - size)) {
+    size++;
+  }
+  return size;
+};
 
-/**
- * The three words most like the nth that the text lacks, and `fit`, the score
- * of the weakest. Undefined if there are not three.
- */
-export const pickDistractors = ({ text, words }, n, { lexicon, usage }) => {
+const scoreVocabulary = (words, n, { lexicon, usage }) => {
   const answer = words[n].text;
   const form = lexicon.form(answer);
   const slot = neighbours(words, n);
   const company = usage.likeness(answer, slot);
-  const ranked = usage.vocabulary
-    .map((entry, place) => ({
-      entry,
-      score:
-        WEIGHTS.company * company[place] +
-        WEIGHTS.form * (entry.form === form) +
-        WEIGHTS.seenAfterLeft * entry.left.has(slot.left) +
-        WEIGHTS.seenBeforeRight * entry.right.has(slot.right) +
-        WEIGHTS.sharedLetter * sharedEnding(entry.text, answer) +
-        WEIGHTS.lengthGap * Math.abs(entry.text.length - answer.length),
-    }))
-    .sort((a, b) => b.score - a.score);
+  // Any part of speech can stand beside "and" or a comma.
+  const [left, right] = [slot.left, slot.right].map(word =>
+    word === EDGE || lexicon.isCoordinator(word) ? undefined : word,
+  );
+  return usage.vocabulary.map(
+    (entry, place) =>
+      WEIGHTS.company * company[place] +
+      WEIGHTS.form * (entry.form === form) +
+      WEIGHTS.seenOnLeft * entry.left.has(left) +
+      WEIGHTS.seenOnRight * entry.right.has(right) +
+      WEIGHTS.commonness * entry.commonness +
+      WEIGHTS.sharedLetter * sharedEnding(entry.text, answer) +
+      WEIGHTS.lengthGap * Math.abs(entry.text.length - answer.length),
+  );
+};
 
-  const usedRoots = new Set(words.map(word => lexicon.root(word.text)));
+/**
+ * The three words most like the nth that its card lacks, and `fit`, the score
+ * of the weakest. Undefined if there are not three.
+ */
+export const pickDistractors = ({ text, words, isKeyWord }, n, tools) => {
+  const { lexicon, usage } = tools;
+  const scores = scoreVocabulary(words, n, tools);
   const lowerText = text.toLowerCase();
+  const usedRoots = new Set(
+    [...words.map(word => word.text), ...lexicon.synonyms(words[n].text)].map(
+      lexicon.root,
+    ),
+  );
   const distractors = [];
-  for (const { entry, score } of ranked) {
-    if (
-      usedRoots.has(entry.root) ||
-      lowerText.includes(entry.text.toLowerCase())
-    ) {
-      continue;
-    }
-    usedRoots.add(entry.root);
-    if (distractors.push(entry.text) === DISTRACTOR_COUNT) {
-      return { distractors, fit: score };
+  for (let tried = 0; tried < scores.length; tried++) {
+    const fit = Math.max(...scores);
+    const place = scores.indexOf(fit);
+    const { text: word, root } = usage.vocabulary[place];
+    scores[place] = -Infinity;
+    const isOnCard = lowerText.includes(word.toLowerCase()) || isKeyWord(word);
+    if (!isOnCard && !usedRoots.has(root)) {
+      usedRoots.add(root);
+      if (distractors.push(word) === DISTRACTOR_COUNT) {
+        return { distractors, fit };
+      }
     }
   }
   return undefined;

@@ -1,85 +1,130 @@
+import { cheapest, findExcerpts } from './breaks.js';
 import { pickDistractors } from './distractors.js';
-import { SENTENCE_END } from './order.js';
 import { dropUnmatchedQuotes } from './quotes.js';
-import { hasOpeningCapital } from './usage.js';
+import { hasOpeningCapital, neighbours } from './usage.js';
 
-// A longer text is cut down to the sentence that holds the blank.
-const MAX_SHOWN_WORDS = 24;
-const MIN_SHOWN_WORDS = 6;
+const SHOWN_WORDS = { least: 3, few: 8, many: 22 };
+const COMMONNESS = { low: 0.2, high: 0.45 };
 
-const KEY_WORD_BONUS = 1.2;
-const PRACTISED_PENALTY = 2.5;
+// An excerpt that costs this much to cut is a phrase, not a clause.
+const MAX_CUT_COST = 3;
+
+const COSTS = {
+  cut: 0.6,
+  wordTooFew: 0.25,
+  wordTooMany: 0.12,
+  tooCommon: 4,
+  tooRare: 1.5,
+  noun: -1.2,
+  keyWord: -1.2,
+  practised: 2.8,
+};
 
 const OPENING_MARKS = /[“„«‘「『(（¿¡]\s*$/;
 
-/** Where a word's sentence starts, with the marks that open it. */
-const openingOf = ({ start, gap }) =>
-  start - (gap.match(OPENING_MARKS)?.[0].length ?? 0);
-
-const shownRange = ({ text, words }, n) => {
-  const opens = (word, at) => at > 0 && SENTENCE_END.test(word.gap);
-  const first = words.findLastIndex((word, at) => at <= n && opens(word, at));
-  const next = words.findIndex((word, at) => at > n && opens(word, at));
-  const size = (next < 0 ? words.length : next) - Math.max(first, 0);
-  if (words.length <= MAX_SHOWN_WORDS || size < MIN_SHOWN_WORDS) {
-    return [0, text.length];
+/** Where the nth word starts, with the marks that open it. */
+const edgeBefore = ({ text, words }, n) => {
+  if (n === 0 || n === words.length) {
+    return n === 0 ? 0 : text.length;
   }
-  return [
-    first < 0 ? 0 : openingOf(words[first]),
-    next < 0 ? text.length : openingOf(words[next]),
-  ];
+  return words[n].start - (words[n].gap.match(OPENING_MARKS)?.[0].length ?? 0);
 };
 
-const blankAt = (source, n, lexicon) => {
-  const { text, words } = source;
-  const { text: answer, start, end } = words[n];
-  const [from, to] = shownRange(source, n);
-  const root = lexicon.root(answer);
-  const [before, after] = dropUnmatchedQuotes(
-    `${text.slice(from, start)}\0${text.slice(end, to)}`,
-  ).split('\0');
-  const isGivenAway =
-    `${before} ${after}`.toLowerCase().includes(answer.toLowerCase()) ||
-    words.some(
-      (word, at) =>
-        at !== n &&
-        word.start >= from &&
-        word.end <= to &&
-        lexicon.root(word.text) === root,
-    );
-  return isGivenAway ? undefined : { before, answer, after };
+const blankIn = (source, { from, to }, n) => {
+  const { text: answer, start, end } = source.words[n];
+  const shown = [
+    source.text.slice(edgeBefore(source, from), start),
+    source.text.slice(end, edgeBefore(source, to)),
+  ];
+  const [before, after] = dropUnmatchedQuotes(shown.join('\0')).split('\0');
+  return { before, answer, after: after.replace(/\s*[,;:，、；：—]$/, '') };
+};
+
+/** The stretches of the text that can stand alone around a blank. */
+const shownChoices = (words, lexicon) =>
+  findExcerpts(words, lexicon)
+    .filter(({ from, to }) => to - from >= SHOWN_WORDS.least)
+    .filter(
+      ({ from, to, cost }) => cost < MAX_CUT_COST || to - from === words.length,
+    )
+    .map(({ from, to, cost }) => ({
+      from,
+      to,
+      cost:
+        (to - from < words.length) * COSTS.cut * (cost + 0.2) +
+        COSTS.wordTooFew * Math.max(0, SHOWN_WORDS.few - (to - from)) +
+        COSTS.wordTooMany * Math.max(0, to - from - SHOWN_WORDS.many),
+    }));
+
+/** The places of the other words that would give the nth away. */
+const echoesOf = (words, n, lexicon) => {
+  const answer = words[n].text.toLowerCase();
+  return words.flatMap(({ text }, at) =>
+    at !== n &&
+    (lexicon.root(text) === lexicon.root(answer) ||
+      text.toLowerCase().includes(answer))
+      ? [at]
+      : [],
+  );
+};
+
+const mayBeBlank = (words, n, lexicon) =>
+  lexicon.carriesMeaning(words[n].text) &&
+  !lexicon.isUnsuitable(words[n].text) &&
+  !hasOpeningCapital(words, n);
+
+/**
+ * A very common word teaches little. Of a rare one too little is known to match
+ * it, unless it is plainly a noun.
+ */
+const wordCost = (words, n, { lexicon, usage }) => {
+  const commonness = usage.commonness(words[n].text);
+  const isNoun = lexicon.seemsNoun(words[n].text, neighbours(words, n));
+  return (
+    COSTS.tooCommon * Math.max(0, commonness - COMMONNESS.high) +
+    (isNoun ? COSTS.noun : COSTS.tooRare * (commonness < COMMONNESS.low))
+  );
 };
 
 /**
  * Blanks the word that matters most and has the most convincing rivals, or
- * gives undefined if no word will do. Words that `retelling` also uses count as
- * key words; the `practised` ones, an order step's tiles, are a last resort.
+ * gives undefined if no word will do. The `practised` words, which an order
+ * step on the same verse uses, are a last resort.
  */
-export const pickBlank = (text, { retelling, practised = [] }, tools) => {
+export const pickBlank = (source, practised, tools) => {
   const { lexicon } = tools;
-  const words = lexicon.words(text);
-  const source = { text, words };
-  const keyRoots = lexicon
-    .words(retelling)
-    .map(word => lexicon.root(word.text));
-  let best = { score: -Infinity };
-  words.forEach((word, n) => {
-    const blank =
-      lexicon.carriesMeaning(word.text) &&
-      !lexicon.isUnsuitable(word.text) &&
-      !hasOpeningCapital(words, n) &&
-      blankAt(source, n, lexicon);
-    const rivals = blank && pickDistractors(source, n, tools);
+  const { words, isKeyWord } = source;
+  const choices = shownChoices(words, lexicon);
+
+  const candidates = words.flatMap(({ text }, n) => {
+    if (!mayBeBlank(words, n, lexicon)) {
+      return [];
+    }
+    const echoes = echoesOf(words, n, lexicon);
+    const shown = cheapest(
+      choices.filter(({ from, to }) => {
+        const holds = at => from <= at && at < to;
+        return holds(n) && !echoes.some(holds);
+      }),
+    );
+    const rivals = shown && pickDistractors(source, n, tools);
     if (!rivals) {
-      return;
+      return [];
     }
-    const score =
+    const cost =
+      shown.cost -
       rivals.fit +
-      KEY_WORD_BONUS * keyRoots.includes(lexicon.root(word.text)) -
-      PRACTISED_PENALTY * practised.includes(word.text);
-    if (score > best.score) {
-      best = { score, exercise: { ...blank, distractors: rivals.distractors } };
-    }
+      wordCost(words, n, tools) +
+      COSTS.keyWord * isKeyWord(text) +
+      COSTS.practised * practised.includes(text);
+    return [{ cost, shown, n, distractors: rivals.distractors }];
   });
-  return best.exercise;
+
+  const best = cheapest(candidates);
+  return (
+    best && {
+      ...blankIn(source, best.shown, best.n),
+      distractors: best.distractors,
+    }
+  );
 };

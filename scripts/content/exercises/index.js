@@ -1,22 +1,33 @@
-import { cardRefs } from '../lessons.js';
+import { cardRefs, stepsOfType } from '../lessons.js';
 import { pickBlank } from './fill.js';
-import { pickClause } from './order.js';
+import { pickTiles } from './order.js';
 
 export const isExercise = ({ type }) => type === 'order' || type === 'fill';
 
-const tilesOf = (text, lexicon) =>
-  pickClause(text, lexicon)?.map(word => word.text);
-
-const deriveExercise = ({ type, ref }, steps, card, tools) => {
-  if (type === 'order') {
-    const tiles = tilesOf(card.text, tools.lexicon);
-    return tiles && { tiles };
-  }
-  const isAlsoOrdered = steps.some(
-    step => step.type === 'order' && step.ref === ref,
+/** A card's words. Those that its retelling also uses are its key words. */
+const readCard = ({ text, retelling }, lexicon) => {
+  const keyRoots = new Set(
+    lexicon
+      .words(retelling)
+      .map(word => word.text)
+      .filter(word => !lexicon.isGrammar(word))
+      .map(lexicon.root),
   );
-  const practised = isAlsoOrdered ? tilesOf(card.text, tools.lexicon) : [];
-  return pickBlank(card.text, { retelling: card.retelling, practised }, tools);
+  return {
+    text,
+    words: lexicon.words(text),
+    isKeyWord: word =>
+      lexicon.carriesMeaning(word) && keyRoots.has(lexicon.root(word)),
+  };
+};
+
+const deriveExercise = (lesson, { type, ref }, card, tools) => {
+  const source = readCard(card, tools.lexicon);
+  const isOrdered = stepsOfType(lesson, 'order').some(step => step.ref === ref);
+  const tiles = isOrdered ? pickTiles(source, tools.lexicon) : undefined;
+  return type === 'order'
+    ? tiles && { tiles }
+    : pickBlank(source, tiles ?? [], tools);
 };
 
 /**
@@ -25,12 +36,13 @@ const deriveExercise = ({ type, ref }, steps, card, tools) => {
  * `tools` is the language's `{lexicon, usage}`.
  */
 export const deriveExercises = (lesson, cards, tools) => {
-  const { steps } = lesson;
   const exercises = {};
-  steps.forEach((step, index) => {
+  lesson.steps.forEach((step, index) => {
     const card = cards[cardRefs(lesson).indexOf(step.ref)];
     const exercise =
-      isExercise(step) && card.text && deriveExercise(step, steps, card, tools);
+      isExercise(step) &&
+      card.text &&
+      deriveExercise(lesson, step, card, tools);
     if (exercise) {
       exercises[index] = exercise;
     }

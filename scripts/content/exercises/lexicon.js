@@ -2,10 +2,13 @@ import { isCapitalised, writingSystem } from './writingSystems.js';
 
 const lowerCased = words => new Set(words.map(word => word.toLowerCase()));
 
+const endsWithAny = endings => word =>
+  endings.some(ending => word.endsWith(ending));
+
 /** What the exercises know of one language, from its word lists and glossary. */
 export const createLexicon = (language, { wordLists, glossary = {} }) => {
   const names = [
-    ...wordLists.sacredNames,
+    ...wordLists.names,
     ...Object.keys(glossary)
       .filter(isCapitalised)
       .map(name => glossary[name]),
@@ -24,13 +27,20 @@ export const createLexicon = (language, { wordLists, glossary = {} }) => {
       set.has(word.toLowerCase().replaceAll("'", '’')) ||
       set.has(system.base(word));
   };
-  const { coordinators, subordinators, functionWords } = wordLists;
+  const { coordinators, subordinators, subjects, functionWords } = wordLists;
   const isGrammar = listed([
     ...coordinators,
     ...subordinators,
+    ...subjects,
+    ...wordLists.determiners,
     ...functionWords,
   ]);
   const isName = listed(names);
+  const carriesMeaning = word =>
+    system.isPlain(word) && !isGrammar(word) && !isName(word);
+  const synonymGroups = wordLists.synonyms
+    .map(line => line.split('/'))
+    .map(group => ({ group, roots: group.map(system.root) }));
 
   return {
     root: system.root,
@@ -38,12 +48,22 @@ export const createLexicon = (language, { wordLists, glossary = {} }) => {
     isGrammar,
     isCoordinator: listed(coordinators),
     isSubordinator: listed(subordinators),
-    endsClause: word =>
-      wordLists.clauseEndings.some(ending => word.endsWith(ending)),
-    carriesMeaning: word =>
-      system.isPlain(word) && !isGrammar(word) && !isName(word),
+    isSubject: listed(subjects),
+    endsClause: endsWithAny(wordLists.clauseEndings),
+    endsSentence: endsWithAny(wordLists.sentenceEndings),
+    // Between an article and another content word there may be an adjective.
+    seemsNoun: (word, { left, right }) =>
+      system.marksNoun(word, left) &&
+      !(system.hasArticles && carriesMeaning(right)),
+    carriesMeaning,
     isUnsuitable: word =>
       wordLists.unsuitable.some(stem => system.base(word).startsWith(stem)),
+    synonyms: word => {
+      const root = system.root(word);
+      return synonymGroups
+        .filter(({ roots }) => roots.includes(root))
+        .flatMap(({ group }) => group);
+    },
 
     /** A text's words, each with its place and the `gap` that precedes it. */
     words: text =>

@@ -54,19 +54,41 @@ const joined = (text, spans, belongs) => {
 };
 
 /** Phrases, each a word with its particles: 神は, 創造された. */
-export const japaneseSplitter = ({ terms }) => {
+export const japaneseSplitter = ({ terms, keepWhole, beginnings }) => {
   const parser = new Parser(jaModel);
   const pattern = termsPattern(terms);
+  const wordPattern = termsPattern(keepWhole);
+  // BudouX errs most in long runs of kana, which the listed words part.
+  const listedBreaks = text =>
+    spansOf(text, wordPattern).flatMap(({ start, end }) =>
+      /^\p{sc=Han}/u.test(text.slice(end)) ? [start, end] : [start],
+    );
   return text =>
     joined(
       text,
-      cut(text, parser.parseBoundaries(text), spansOf(text, pattern)),
-      (_, next) => /^\p{sc=Hiragana}$/u.test(next),
+      cut(
+        text,
+        [...parser.parseBoundaries(text), ...listedBreaks(text)],
+        spansOf(text, pattern),
+      ),
+      (last, next) =>
+        beginnings.includes(last) || /^\p{sc=Hiragana}$/u.test(next),
     );
 };
 
-/** Dictionary words, each with the particle that follows it. */
-export const chineseSplitter = ({ terms, endings }) => {
+/**
+ * Dictionary words, each with its particle. The segmenter leaves a word that it
+ * does not know as lone characters, so those are paired up again.
+ */
+export const chineseSplitter = ({
+  terms,
+  beginnings,
+  endings,
+  functionWords,
+  names,
+}) => {
+  const standsAlone = new Set([...functionWords, ...names]);
+  const isFragment = word => word.length === 1 && !standsAlone.has(word);
   const segmenter = new Intl.Segmenter('zh', { granularity: 'word' });
   const pattern = termsPattern(terms);
   return text => {
@@ -78,8 +100,13 @@ export const chineseSplitter = ({ terms, endings }) => {
         ({ index }) => from + index,
       ),
     );
-    return joined(text, cut(text, breaks, known), (_, next) =>
-      endings.includes(next),
+    return joined(
+      text,
+      cut(text, breaks, known),
+      (last, next) =>
+        beginnings.includes(last) ||
+        endings.includes(next) ||
+        (isFragment(last) && isFragment(next)),
     );
   };
 };

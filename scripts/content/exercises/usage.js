@@ -1,6 +1,6 @@
 import { isCapitalised } from './writingSystems.js';
 
-const EDGE = '|';
+export const EDGE = '|';
 const SIDES = ['left', 'right'];
 
 // Rarer words than these are too often obscure, or the names of people.
@@ -81,16 +81,22 @@ const indexByFeature = (vocabulary, side, lexicon) => {
  */
 export const studyUsage = (texts, lexicon) => {
   const entries = countWords(texts, lexicon);
-  const vocabulary = [...entries.values()]
+  const words = [...entries.values()]
     .filter(({ text }) => lexicon.carriesMeaning(text))
     .filter(({ text }) => !lexicon.isUnsuitable(text))
     .sort((a, b) => b.count - a.count)
-    .slice(0, VOCABULARY_SIZE)
-    .map(entry => ({
-      ...entry,
-      root: lexicon.root(entry.text),
-      form: lexicon.form(entry.text),
-    }));
+    .slice(0, VOCABULARY_SIZE);
+
+  /** From 0, for a word seen once at most, to 1 for the commonest. */
+  const commonness = text =>
+    Math.log(entries.get(text)?.count ?? 1) / Math.log(words[0].count + 1);
+
+  const vocabulary = words.map(entry => ({
+    ...entry,
+    commonness: commonness(entry.text),
+    root: lexicon.root(entry.text),
+    form: lexicon.form(entry.text),
+  }));
   const indexes = SIDES.map(side => indexByFeature(vocabulary, side, lexicon));
 
   /** For each vocabulary word, 0 to 1: how like this word in this slot it is. */
@@ -110,5 +116,5 @@ export const studyUsage = (texts, lexicon) => {
     );
   };
 
-  return { vocabulary, likeness };
+  return { vocabulary, commonness, likeness };
 };
