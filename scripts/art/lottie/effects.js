@@ -20,7 +20,7 @@ export const TEAL = '#14A394';
 export const ORANGE = '#F59E2C';
 export const WHITE = '#FFFFFF';
 
-const CENTRE = [0, 0];
+export const CENTRE = [0, 0];
 
 /** A scale that springs from nothing to full size. */
 export const pop = start =>
@@ -28,7 +28,7 @@ export const pop = start =>
 
 export const sunburst = start =>
   layer(
-    [142, 120, 100].map(radius => shape(fan(16, 6, radius), fill(GOLD, 11))),
+    [142, 120, 100].map(radius => shape(fan(16, 6, radius), fill(VIOLET, 24))),
     {
       scale: keys({ [start]: 0, [start + 26]: 100 }),
       turn: keys({ [start]: -50, 140: 0 }),

@@ -5,6 +5,15 @@ import { imageProps } from './imageProps';
 import { drawScene, focusOf } from './kit/drawScene';
 import { HEIGHT, WIDTH } from './kit/geometry';
 
+// A lesson shows each scene on its card and again on its exercises.
+const drawn = new WeakMap();
+const shapesOf = scene => {
+  if (!drawn.has(scene)) {
+    drawn.set(scene, drawScene(scene));
+  }
+  return drawn.get(scene);
+};
+
 const Scene = ({ scene, label, style }) => {
   // Kept as an element, so that a new `style` or `label` redraws nothing.
   const picture = useMemo(() => {
@@ -16,7 +25,7 @@ const Scene = ({ scene, label, style }) => {
     };
     return (
       <View style={[styles.canvas, crop]}>
-        <Drawing shapes={drawScene(scene)} width={WIDTH} height={HEIGHT} />
+        <Drawing shapes={shapesOf(scene)} width={WIDTH} height={HEIGHT} />
       </View>
     );
   }, [scene]);

@@ -44,15 +44,25 @@ export const box = (x, y, width, height) =>
     y + height
   }Z`;
 
+// Ovals and sparkles come by the hundred, so each number is printed only once.
+const printed = numbers => numbers.map(number => String(round(number)));
+const ovalSteps = (centre, radius) =>
+  printed([-1, -0.552, 0, 0.552, 1].map(step => centre + step * radius));
+
 export const oval = (x, y, rx, ry = rx) => {
-  const [left, right, top, foot] = [x - rx, x + rx, y - ry, y + ry];
-  const [u, v] = [rx * 0.552, ry * 0.552];
+  const [x0, x1, x2, x3, x4] = ovalSteps(x, rx);
+  const [y0, y1, y2, y3, y4] = ovalSteps(y, ry);
   return (
-    path`M${left} ${y}C${left} ${y - v} ${x - u} ${top} ${x} ${top}` +
-    path`C${x + u} ${top} ${right} ${y - v} ${right} ${y}` +
-    path`C${right} ${y + v} ${x + u} ${foot} ${x} ${foot}` +
-    path`C${x - u} ${foot} ${left} ${y + v} ${left} ${y}Z`
+    `M${x0} ${y2}C${x0} ${y1} ${x1} ${y0} ${x2} ${y0}` +
+    `C${x3} ${y0} ${x4} ${y1} ${x4} ${y2}C${x4} ${y3} ${x3} ${y4} ${x2} ${y4}` +
+    `C${x1} ${y4} ${x0} ${y3} ${x0} ${y2}Z`
   );
+};
+
+export const sparkle = (x, y, r) => {
+  const [x0, x1, x2, y0, y1, y2] = printed([x - r, x, x + r, y - r, y, y + r]);
+  const inward = `Q${x1} ${y1} `;
+  return `M${x1} ${y0}${inward}${x2} ${y1}${inward}${x1} ${y2}${inward}${x0} ${y1}${inward}${x1} ${y0}Z`;
 };
 
 /** Calls a path maker once for each "a b c" of a list like "a b c, d e f". */
@@ -86,10 +96,6 @@ export const leaf = (x, y, length, degrees, width = length * 0.36) => {
   const [rx, ry] = toward(middle, degrees + 90, width);
   return path`M${x} ${y}Q${lx} ${ly} ${tx} ${ty}Q${rx} ${ry} ${x} ${y}Z`;
 };
-
-export const sparkle = (x, y, r) =>
-  path`M${x} ${y - r}Q${x} ${y} ${x + r} ${y}Q${x} ${y} ${x} ${y + r}` +
-  path`Q${x} ${y} ${x - r} ${y}Q${x} ${y} ${x} ${y - r}Z`;
 
 export const fan = (count, spread, radius, x = 0, y = 0) =>
   times(count, index => {

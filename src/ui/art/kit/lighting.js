@@ -16,7 +16,7 @@ export const lightingAt = (palette, depth, haze = 0.6) => {
     light,
     shade,
     cloud,
-    cloudLit: mix(cloud, light, 0.3),
+    cloudLit: mix(cloud, mix(light, palette.sky[1], 0.5), 0.4),
     land,
     landLit: mix(land, light, 0.26),
     landDark: mix(land, shade, 0.3),

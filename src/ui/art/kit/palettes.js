@@ -142,11 +142,11 @@ export const PALETTES = {
     shade: '#1a0c28',
   }),
   storm: palette({
-    sky: '#232c52 #41557f #7c98ae #e2dcb4',
+    sky: '#35467a #5876a4 #92b0c4 #f0e6b8',
     land: '#6f8ca0 #4f8078 #28564f',
     water: '#7fb0c0 #34709c #16356a',
     light: '#fff6d0',
-    cloud: '#2e3a64',
+    cloud: '#1c2450',
     leaf: '#2c6e5e',
     tint: '#eeeef4',
     shade: '#141c38',

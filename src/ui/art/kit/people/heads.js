@@ -15,4 +15,4 @@ export const BEARD =
   'M-3.4 0.4Q1 5.4 4 4L8 4C9 10 7 15 4 16C-2 13 -5 7 -3.4 0.4Z';
 export const HEADCLOTH =
   'M-15 17C-11 8 -12 0 -9.6 -5C-6 -13.6 8 -13 8 -4L0 -3.6Q-3 0 -3 6Q-2 13 -5 18Q-10 20 -15 17Z';
-export const MARK = sparkle(5.4, -5.6, 4.2);
+export const MARK = sparkle(5, -6.6, 3.8) + oval(5, -6.6, 1.2);

@@ -14,6 +14,8 @@ import {
 import { POSES, STANCES } from './poses.js';
 import { PROPS } from './props.js';
 
+const DARK_HAIR = '#38202a';
+
 const TORSO =
   'M-8 1Q-11 -14 -10 -23Q-9 -29 -2 -29.6L3 -29.6Q9 -29 9.6 -22Q10 -12 8 1Z';
 const SASH = 'M-8.8 -4L8.8 -4L8.4 1L-8.4 1Z';
@@ -92,7 +94,8 @@ const drawPerson = (
         arm => oval(...arm.hand, 2.7) + (clothes.sleeves ? '' : arm.bare),
       ),
     ),
-    flat(hair, onHead(hairstyle + EYE), headcloth ? '' : hanging(tresses)),
+    flat(hair, onHead(hairstyle), headcloth ? '' : hanging(tresses)),
+    flat(DARK_HAIR, item.tone ? '' : onHead(EYE)),
     flat(headcloth, headcloth ? onHead(HEADCLOTH) : ''),
     shining(flat('#fff3b0', marked ? onHead(MARK) : '')),
   ].filter(shape => shape.d);
@@ -100,8 +103,6 @@ const drawPerson = (
 
 const person = build =>
   standing(20, item => drawPerson(item, build), Object.keys(POSES));
-
-const DARK_HAIR = '#38202a';
 
 export const PEOPLE = {
   man: person({ hairstyle: SHORT_HAIR + BEARD, hair: DARK_HAIR }),

@@ -66,9 +66,9 @@ export const POSES = {
   strike: pose('stride', 8, 4, [-30, 30], [104, 168]),
   dig: pose('stride', 22, 10, [14, 66], [34, 52]),
   kneel: pose('kneel', 10, 12, [16, 64], [50, 80]),
-  pray: pose('kneel', 2, -14, [50, 122], [16, 146]),
+  pray: pose('kneel', 2, -14, [58, 108], [28, 128]),
   wake: pose('kneel', -6, -28, [-34, -52], [112, 140]),
-  cower: pose('kneel', 14, 10, [24, 110], [100, 196]),
+  cower: pose('kneel', 14, 10, [20, 120], [96, 160]),
   sit: pose('sit', -6, -8, [-26, -14], [44, 74]),
   greet: pose('sit', -4, -14, [-26, -14], [96, 116]),
 };
