@@ -50,6 +50,14 @@ test('a title with a number of its own is kept, and an empty verse is not', () =
   ]);
 });
 
+test('a title inside verse 1 is set apart, and one after a verse is not', () => {
+  const body = usfm`\d \v 1 Of David \q1 One \d Beth \v 2 Two`;
+  expect(cleanBook('NEW', 'GEN', read(OPENING + body).books.GEN)).toEqual([
+    { chapter: 1, verse: 1, title: 'Of David', text: 'One' },
+    { chapter: 1, verse: 2, text: 'Two' },
+  ]);
+});
+
 test('reads a BOM, an introduction and joined verses', () => {
   const { books } = read(
     '\ufeff' + usfm`\id gen - Test \mt1 Genesis \ip About \c 2 \p \v 3-4 Both`,

@@ -1,4 +1,5 @@
 import { span } from '../../../rules/scripture.js';
+import { tidy } from '../cleaning/text.js';
 import { faultAt } from './tokens.js';
 
 const MOST_CHAPTERS = 151;
@@ -57,18 +58,22 @@ const startVerse = (book, token) => {
 };
 
 /** Follows a marker, and gives the words that it adds to the open verse. */
-const follow = (book, token) => {
+const follow = (book, token, previous) => {
   const { kind, text } = token;
   switch (kind) {
     case 'chapter':
       startChapter(book, token);
       return '';
     case 'verse':
-      book.field = 'text';
+      // In `\d \v 1 Of David`, the verse opens with its Psalm's title.
+      book.field =
+        previous?.kind === 'title' && !previous.text.trim() ? 'title' : 'text';
       return wordsOf(startVerse(book, token));
     case 'heading':
+      book.field = null;
+      return '';
     case 'title':
-      book.field = kind === 'title' ? 'title' : null;
+      book.field = book.row?.text.trim() ? null : 'title';
       return wordsOf(text);
     case 'line':
     case 'paragraph': {
@@ -83,20 +88,25 @@ const follow = (book, token) => {
   }
 };
 
-/** A book's `{chapter, verse, lastVerse?, text}` rows, from its plain tokens. */
+// "[21]" stands where some editions omit a verse.
+const hasWords = text => /\p{L}/u.test(text);
+
+/** A title that is all its verse holds is left for the numbering to recognise. */
+const finished = ({ text, title, ...numbers }) =>
+  hasWords(text) && hasWords(title)
+    ? { ...numbers, text, title: tidy(title) }
+    : { ...numbers, text: [text, title].find(hasWords) ?? '' };
+
+/** A book's `{chapter, verse, lastVerse?, text, title?}` rows, from its plain tokens. */
 export const versesOf = tokens => {
   const book = { rows: [], versesSeen: new Map() };
-  for (const token of tokens) {
-    const words = follow(book, token);
+  for (const [index, token] of tokens.entries()) {
+    const words = follow(book, token, tokens[index - 1]);
     if (book.row && book.field) {
       book.row[book.field] += words;
     }
   }
-  // A Psalm title counts only as a verse of its own, and "[21]" is no verse.
   return book.rows
-    .map(({ text, title, ...numbers }) => ({
-      ...numbers,
-      text: [text, title].find(words => /\p{L}/u.test(words)) ?? '',
-    }))
+    .map(finished)
     .sort((a, b) => a.chapter - b.chapter || a.verse - b.verse);
 };
