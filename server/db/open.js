@@ -4,6 +4,7 @@ import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import { OperatorError } from '../operatorError.js';
 import { migrate } from './migrate.js';
+import { reusingStatements } from './statements.js';
 
 export const databaseFile = dataDir => path.join(dataDir, 'lampstep.sqlite');
 
@@ -13,7 +14,11 @@ const connect = async file => {
     sqlite.pragma('journal_mode = WAL');
     sqlite.pragma('synchronous = FULL');
     sqlite.pragma('foreign_keys = ON');
-    const db = new Kysely({ dialect: new SqliteDialect({ database: sqlite }) });
+    // Random ids scatter a batch over many pages. A 40 MB log, not 4, lets one
+    // checkpoint cover many batches.
+    sqlite.pragma('wal_autocheckpoint = 10000');
+    const database = reusingStatements(sqlite);
+    const db = new Kysely({ dialect: new SqliteDialect({ database }) });
 
     // Kysely migrates SQLite outside any transaction, so a kill or a second
     // process could otherwise leave half a schema.

@@ -32,6 +32,11 @@ export const createErrorHandler = messageOf => (error, request, reply) => {
     // Only the stack and the route: headers and bodies hold secrets.
     request.log.error({ route: request.routeOptions.url }, error.stack);
   }
+  if (code === 'too_large') {
+    // Fastify would hang up, and a client that is still sending would see a broken
+    // connection, not this answer. Node discards the rest, up to the request timeout.
+    reply.removeHeader('connection');
+  }
   reply
     .code(statusCode)
     .type('application/json')
