@@ -27,7 +27,12 @@ export default {
           },
         ],
       },
-      transformIgnorePatterns: transformed(['cookie/']),
+      transformIgnorePatterns: transformed([
+        'cookie/',
+        // BudouX loads an HTML parser that is built on these.
+        '(boolbase|css-select|css-what|cssomnom|nth-check|htmlparser2|entities)/',
+        'dom(handler|utils|elementtype|-serializer)/',
+      ]),
     },
     {
       displayName: 'phone',

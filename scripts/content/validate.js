@@ -130,7 +130,32 @@ function* textRules({ lessons, heroes, languages }) {
   }
 }
 
-const RULES = [lessonRules, heroRules, prayerRules, artRules, textRules];
+// The built strings hold these beside the interface's areas.
+const RESERVED_AREAS = [
+  'books',
+  'glossary',
+  'heroes',
+  'lessons',
+  'prayers',
+  'refusals',
+];
+
+const areaRules = ({ languages }) =>
+  Object.entries(languages).flatMap(([code, { areas }]) =>
+    RESERVED_AREAS.filter(area => area in areas).map(area => [
+      `${code}/interface/${area}.json`,
+      `the name ${area} is reserved`,
+    ]),
+  );
+
+const RULES = [
+  lessonRules,
+  heroRules,
+  prayerRules,
+  artRules,
+  textRules,
+  areaRules,
+];
 
 /** Throws at the first place where the files disagree with one another. */
 export const validateSources = (sources, isVerse) => {

@@ -1,14 +1,18 @@
 import { pluralForms, pluralRules, splitPlural } from '../plurals.js';
 import { PLACEHOLDER } from './strings.js';
 
-const isPlural = (key, english) =>
-  english.has(`${splitPlural(key).stem}_other`) && splitPlural(key).form;
+/** A key such as the refusal `too_many` only looks like a plural. */
+const formOf = (key, english) => {
+  const { stem, form } = splitPlural(key);
+  return form === 'one' || english.has(`${stem}_other`) ? form : undefined;
+};
 
 /** The keys that a language may have, given English and its own plural rules. */
 const allowedKeys = (code, english) =>
   new Set(
     [...english.keys()].flatMap(key => {
-      const { stem, form } = splitPlural(key);
+      const { stem } = splitPlural(key);
+      const form = formOf(key, english);
       // i18next looks for `_zero` in every language, whatever its rules.
       return form && form !== 'zero'
         ? pluralForms(code).map(own => `${stem}_${own}`)
@@ -20,14 +24,14 @@ export const keyFaults = ({ code, own, english }) => {
   const allowed = allowedKeys(code, english);
   return [
     ...[...allowed]
-      .filter(key => !own.has(key) && splitPlural(key).form !== 'many')
+      .filter(key => !own.has(key) && formOf(key, english) !== 'many')
       .map(key => ({ kind: 'missing', key, cause: 'is missing' })),
     ...[...own.keys()]
       .filter(key => !allowed.has(key))
       .map(key => ({
         kind: 'extra',
         key,
-        cause: isPlural(key, english)
+        cause: formOf(key, english)
           ? 'is a plural form that this language lacks'
           : 'is not an English key',
       })),

@@ -1,6 +1,7 @@
 import { EDGE, neighbours } from './usage.js';
 
 const DISTRACTOR_COUNT = 3;
+const POOL_SIZE = 80;
 
 const WEIGHTS = {
   company: 4,
@@ -20,25 +21,45 @@ const sharedEnding = (a, b) => {
   return size;
 };
 
-const scoreVocabulary = (words, n, { lexicon, usage }) => {
-  const answer = words[n].text;
+/** The words nearest in company and form: only these earn a closer look. */
+const findPool = (answer, slot, { lexicon, usage }) => {
   const form = lexicon.form(answer);
+  const scores = usage
+    .likeness(answer, slot)
+    .map(
+      (company, place) =>
+        WEIGHTS.company * company +
+        WEIGHTS.form * (usage.vocabulary[place].form === form),
+    );
+  const least = scores.slice().sort().at(-POOL_SIZE) ?? 0;
+  const pool = [];
+  scores.forEach((score, place) => {
+    if (score >= least) {
+      pool.push({ entry: usage.vocabulary[place], score });
+    }
+  });
+  return pool;
+};
+
+const rankRivals = (words, n, tools) => {
+  const answer = words[n].text;
   const slot = neighbours(words, n);
-  const company = usage.likeness(answer, slot);
   // Any part of speech can stand beside "and" or a comma.
   const [left, right] = [slot.left, slot.right].map(word =>
-    word === EDGE || lexicon.isCoordinator(word) ? undefined : word,
+    word === EDGE || tools.lexicon.isCoordinator(word) ? undefined : word,
   );
-  return usage.vocabulary.map(
-    (entry, place) =>
-      WEIGHTS.company * company[place] +
-      WEIGHTS.form * (entry.form === form) +
-      WEIGHTS.seenOnLeft * entry.left.has(left) +
-      WEIGHTS.seenOnRight * entry.right.has(right) +
-      WEIGHTS.commonness * entry.commonness +
-      WEIGHTS.sharedLetter * sharedEnding(entry.text, answer) +
-      WEIGHTS.lengthGap * Math.abs(entry.text.length - answer.length),
-  );
+  return findPool(answer, slot, tools)
+    .map(({ entry, score }) => ({
+      word: entry.text,
+      fit:
+        score +
+        WEIGHTS.seenOnLeft * entry.left.has(left) +
+        WEIGHTS.seenOnRight * entry.right.has(right) +
+        WEIGHTS.commonness * entry.commonness +
+        WEIGHTS.sharedLetter * sharedEnding(entry.text, answer) +
+        WEIGHTS.lengthGap * Math.abs(entry.text.length - answer.length),
+    }))
+    .sort((a, b) => b.fit - a.fit);
 };
 
 /**
@@ -46,8 +67,7 @@ const scoreVocabulary = (words, n, { lexicon, usage }) => {
  * of the weakest. Undefined if there are not three.
  */
 export const pickDistractors = ({ text, words, isKeyWord }, n, tools) => {
-  const { lexicon, usage } = tools;
-  const scores = scoreVocabulary(words, n, tools);
+  const { lexicon } = tools;
   const lowerText = text.toLowerCase();
   const usedRoots = new Set(
     [...words.map(word => word.text), ...lexicon.synonyms(words[n].text)].map(
@@ -55,11 +75,8 @@ export const pickDistractors = ({ text, words, isKeyWord }, n, tools) => {
     ),
   );
   const distractors = [];
-  for (let tried = 0; tried < scores.length; tried++) {
-    const fit = Math.max(...scores);
-    const place = scores.indexOf(fit);
-    const { text: word, root } = usage.vocabulary[place];
-    scores[place] = -Infinity;
+  for (const { word, fit } of rankRivals(words, n, tools)) {
+    const root = lexicon.root(word);
     const isOnCard = lowerText.includes(word.toLowerCase()) || isKeyWord(word);
     if (!isOnCard && !usedRoots.has(root)) {
       usedRoots.add(root);

@@ -9,6 +9,9 @@ const COMMONNESS = { low: 0.2, high: 0.45 };
 // An excerpt that costs this much to cut is a phrase, not a clause.
 const MAX_CUT_COST = 3;
 
+// Finding rivals is the slow part, so only the likeliest blanks are given any.
+const SHORTLIST = 5;
+
 const COSTS = {
   cut: 0.6,
   wordTooFew: 0.25,
@@ -107,20 +110,25 @@ export const pickBlank = (source, practised, tools) => {
         return holds(n) && !echoes.some(holds);
       }),
     );
-    const rivals = shown && pickDistractors(source, n, tools);
-    if (!rivals) {
+    if (!shown) {
       return [];
     }
     const cost =
-      shown.cost -
-      rivals.fit +
+      shown.cost +
       wordCost(words, n, tools) +
       COSTS.keyWord * isKeyWord(text) +
       COSTS.practised * practised.includes(text);
-    return [{ cost, shown, n, distractors: rivals.distractors }];
+    return [{ cost, shown, n }];
   });
 
-  const best = cheapest(candidates);
+  const best = cheapest(
+    candidates
+      .sort((a, b) => a.cost - b.cost)
+      .slice(0, SHORTLIST)
+      .map(blank => ({ ...blank, ...pickDistractors(source, blank.n, tools) }))
+      .filter(({ distractors }) => distractors)
+      .map(blank => ({ ...blank, cost: blank.cost - blank.fit })),
+  );
   return (
     best && {
       ...blankIn(source, best.shown, best.n),

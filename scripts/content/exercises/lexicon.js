@@ -5,6 +5,17 @@ const lowerCased = words => new Set(words.map(word => word.toLowerCase()));
 const endsWithAny = endings => word =>
   endings.some(ending => word.endsWith(ending));
 
+/** The same few thousand words are asked about again and again. */
+const remembered = judge => {
+  const answers = new Map();
+  return word => {
+    if (!answers.has(word)) {
+      answers.set(word, judge(word));
+    }
+    return answers.get(word);
+  };
+};
+
 /** What the exercises know of one language, from its word lists and glossary. */
 export const createLexicon = (language, { wordLists, glossary = {} }) => {
   const names = [
@@ -23,9 +34,11 @@ export const createLexicon = (language, { wordLists, glossary = {} }) => {
   });
   const listed = words => {
     const set = lowerCased(words);
-    return word =>
-      set.has(word.toLowerCase().replaceAll("'", '’')) ||
-      set.has(system.base(word));
+    return remembered(
+      word =>
+        set.has(word.toLowerCase().replaceAll("'", '’')) ||
+        set.has(system.base(word)),
+    );
   };
   const { coordinators, subordinators, subjects, functionWords } = wordLists;
   const isGrammar = listed([
@@ -43,8 +56,8 @@ export const createLexicon = (language, { wordLists, glossary = {} }) => {
     .map(group => ({ group, roots: group.map(system.root) }));
 
   return {
-    root: system.root,
-    form: system.form,
+    root: remembered(system.root),
+    form: remembered(system.form),
     isGrammar,
     isCoordinator: listed(coordinators),
     isSubordinator: listed(subordinators),

@@ -18,7 +18,7 @@ export const splitSpaced = text => spansOf(text, SPACED_WORD);
 const termsPattern = terms =>
   new RegExp(
     terms
-      .flatMap(term => term.match(LETTERS))
+      .flatMap(term => term.match(LETTERS) ?? [])
       .sort((a, b) => b.length - a.length)
       .join('|'),
     'gu',

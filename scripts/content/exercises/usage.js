@@ -67,9 +67,10 @@ const indexByFeature = (vocabulary, side, lexicon) => {
   vocabulary.forEach((entry, place) => {
     for (const [feature, weight] of profileOf(entry[side], lexicon)) {
       if (!index.has(feature)) {
-        index.set(feature, []);
+        index.set(feature, { places: [], weights: [] });
       }
-      index.get(feature).push({ place, weight });
+      index.get(feature).places.push(place);
+      index.get(feature).weights.push(weight);
     }
   });
   return index;
@@ -94,7 +95,6 @@ export const studyUsage = (texts, lexicon) => {
   const vocabulary = words.map(entry => ({
     ...entry,
     commonness: commonness(entry.text),
-    root: lexicon.root(entry.text),
     form: lexicon.form(entry.text),
   }));
   const indexes = SIDES.map(side => indexByFeature(vocabulary, side, lexicon));
@@ -105,8 +105,9 @@ export const studyUsage = (texts, lexicon) => {
       const counts = add(new Map(entries.get(text)?.[side]), slot[side]);
       const cosines = new Float64Array(vocabulary.length);
       for (const [feature, own] of profileOf(counts, lexicon)) {
-        for (const { place, weight } of indexes[n].get(feature) ?? []) {
-          cosines[place] += own * weight;
+        const { places = [], weights } = indexes[n].get(feature) ?? {};
+        for (let at = 0; at < places.length; at++) {
+          cosines[places[at]] += own * weights[at];
         }
       }
       return cosines;
