@@ -92,6 +92,11 @@ describe('order', () => {
       'Noah|built|a|great|boat|of|wood',
     ],
     [
+      'en',
+      'God made people in his own image, both man and woman.',
+      'God|made|people|in|his|own|image',
+    ],
+    [
       'ko',
       '노아는 큰 배를 만들었고 모든 동물과 함께 그 배 안으로 천천히 들어갔다',
       '모든|동물과|함께|그|배|안으로|천천히|들어갔다',

@@ -50,7 +50,8 @@ const punctuatedBreak = (previous, { gap, text }, lexicon) => {
 };
 
 /** "And" joins clauses before a subject or a verb, and otherwise lists things. */
-const bareBreak = (previous, rest, lexicon) => {
+const bareBreak = (before, rest, lexicon) => {
+  const previous = before.at(-1);
   const [{ gap, text }, next] = rest;
   // The Korean Bible has no punctuation, so verb endings must show the breaks.
   if (gap === ' ' && lexicon.endsSentence(previous.text)) {
@@ -71,7 +72,9 @@ const bareBreak = (previous, rest, lexicon) => {
   if (lexicon.isSubject(next.text) || (mayBeVerb && !isShort)) {
     return 'conjunction';
   }
-  return isShort ? 'lastItem' : 'none';
+  // Just after a comma, "both man and woman" is a pair and must stay whole.
+  const isPair = before.slice(-2).some(isPunctuated);
+  return isShort && !isPair ? 'lastItem' : 'none';
 };
 
 /** The costs of the break before each word, and of that after the last. */
@@ -80,11 +83,10 @@ const findBreaks = (words, lexicon) => [
     if (n === 0) {
       return BREAKS.sentence;
     }
-    const previous = words[n - 1];
     return BREAKS[
       isPunctuated(word)
-        ? punctuatedBreak(previous, word, lexicon)
-        : bareBreak(previous, words.slice(n), lexicon)
+        ? punctuatedBreak(words[n - 1], word, lexicon)
+        : bareBreak(words.slice(0, n), words.slice(n), lexicon)
     ];
   }),
   BREAKS.sentence,

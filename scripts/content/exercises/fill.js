@@ -20,7 +20,7 @@ const COSTS = {
   tooRare: 1.5,
   noun: -1.2,
   keyWord: -1.2,
-  practised: 2.8,
+  practised: 4,
 };
 
 const OPENING_MARKS = /[“„«‘「『(（¿¡]\s*$/;
