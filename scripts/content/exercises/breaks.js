@@ -5,7 +5,7 @@ const BREAKS = {
   speech: { open: 0.5, close: 4, cross: 1.5 },
   pause: { open: 1, close: 0.5, cross: 1.2 },
   clause: { open: 1.5, close: 1.5, cross: 0.3 },
-  comma: { open: 3.2, close: 5, cross: 0.3 },
+  comma: { open: 4.2, close: 5, cross: 0.3 },
   conjunction: { open: 4, close: 3, cross: 0 },
   lastItem: { open: Infinity, close: 4, cross: 0 },
   none: { open: Infinity, close: Infinity, cross: 0 },

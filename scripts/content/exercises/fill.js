@@ -17,10 +17,11 @@ const COSTS = {
   wordTooFew: 0.25,
   wordTooMany: 0.12,
   tooCommon: 4,
-  tooRare: 1.5,
+  tooRare: 2.5,
+  oneCharacter: 1.5,
   noun: -1.2,
   keyWord: -1.2,
-  practised: 4,
+  practised: 3.4,
 };
 
 const OPENING_MARKS = /[“„«‘「『(（¿¡]\s*$/;
@@ -78,12 +79,13 @@ const mayBeBlank = (words, n, lexicon) =>
 
 /**
  * A very common word teaches little. Of a rare one too little is known to match
- * it, unless it is plainly a noun.
+ * it, unless it is plainly a noun. A lone Chinese character may be half a word.
  */
 const wordCost = (words, n, { lexicon, usage }) => {
   const commonness = usage.commonness(words[n].text);
   const isNoun = lexicon.seemsNoun(words[n].text, neighbours(words, n));
   return (
+    COSTS.oneCharacter * (words[n].text.length === 1) +
     COSTS.tooCommon * Math.max(0, commonness - COMMONNESS.high) +
     (isNoun ? COSTS.noun : COSTS.tooRare * (commonness < COMMONNESS.low))
   );
