@@ -12,6 +12,9 @@ const MAX_CUT_COST = 3;
 // Finding rivals is the slow part, so only the likeliest blanks are given any.
 const SHORTLIST = 5;
 
+// A text with more than this share of the order step's tiles feels the same.
+const REPEAT_SHARE = 0.6;
+
 const COSTS = {
   cut: 0.6,
   wordTooFew: 0.25,
@@ -21,7 +24,8 @@ const COSTS = {
   oneCharacter: 1.5,
   noun: -1.2,
   keyWord: -1.2,
-  practised: 3.4,
+  practised: 3.6,
+  practisedText: 3,
 };
 
 const OPENING_MARKS = /[“„«‘「『(（¿¡]\s*$/;
@@ -99,7 +103,12 @@ const wordCost = (words, n, { lexicon, usage }) => {
 export const pickBlank = (source, practised, tools) => {
   const { lexicon } = tools;
   const { words, isKeyWord } = source;
-  const choices = shownChoices(words, lexicon);
+  const choices = shownChoices(words, lexicon).map(choice => {
+    const shown = words.slice(choice.from, choice.to);
+    const repeats = shown.filter(({ text }) => practised.includes(text)).length;
+    const isRepeat = repeats > shown.length * REPEAT_SHARE;
+    return { ...choice, cost: choice.cost + COSTS.practisedText * isRepeat };
+  });
 
   const candidates = words.flatMap(({ text }, n) => {
     if (!mayBeBlank(words, n, lexicon)) {
