@@ -117,6 +117,7 @@ module.exports = {
       ],
       env: { node: true },
     },
+    { files: ['__tests__/**'], env: { jest: true } },
     {
       files: ['__tests__/browser/**', 'scripts/bench/**'],
       env: { browser: true },

@@ -27,6 +27,9 @@
       #root {
         display: flex;
       }
+      :lang(ko) {
+        word-break: keep-all;
+      }
 
       /* One family a weight, named as on phones. A browser fetches only those in use. */
       @font-face {

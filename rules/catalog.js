@@ -33,6 +33,11 @@ export const createCatalog = content => {
     lessonsOf: book => lessons.filter(lesson => lesson.book === book),
     step: ({ lessonId, stepIndex }) =>
       lessonsById.get(lessonId)?.steps[stepIndex],
+    card: sceneId =>
+      lessons
+        .flatMap(({ cards }) => cards)
+        .find(card => card.sceneId === sceneId),
+    hero: id => content.heroes.find(hero => hero.id === id),
     heroesOf: lessonId =>
       content.heroes.filter(hero => hero.lessons.includes(lessonId)),
   };

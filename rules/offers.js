@@ -81,24 +81,19 @@ export const offerQuiz = (catalog, learner, time) =>
     )
     .filter((step, index, steps) => steps.indexOf(step) === index);
 
-/** The verse cards whose artwork the learner has, from lessons and from quizzes. */
-export const ownedArtworks = (catalog, learner) =>
-  catalog.lessons.flatMap(lesson =>
-    lesson.cards.filter(
-      card =>
-        lessonRecord(learner, lesson) ||
-        learner.records.has(recordKeys.artwork(card.sceneId)),
-    ),
-  );
+/** A learner has the artworks of finished lessons, and those that quizzes gave. */
+const lackingArtworks = (catalog, learner) =>
+  catalog.lessons
+    .filter(lesson => !lessonRecord(learner, lesson))
+    .flatMap(lesson => lesson.cards)
+    .filter(card => !learner.records.has(recordKeys.artwork(card.sceneId)));
+
+export const lacksArtwork = (catalog, learner) =>
+  lackingArtworks(catalog, learner).length > 0;
 
 /** A verse card, from any book, whose artwork the learner lacks. */
-export const offerArtwork = (catalog, learner, seed) => {
-  const owned = new Set(ownedArtworks(catalog, learner));
-  const lacking = catalog.lessons
-    .flatMap(lesson => lesson.cards)
-    .filter(card => !owned.has(card));
-  return shuffled(lacking, seed)[0];
-};
+export const offerArtwork = (catalog, learner, seed) =>
+  shuffled(lackingArtworks(catalog, learner), seed)[0];
 
 /** The hero that the offered lesson leads to, else the first not yet earned. */
 export const offerHero = (catalog, learner, time) => {

@@ -3,13 +3,11 @@ import { questionId } from './records.js';
 
 export const QUIZ_LENGTH = 5;
 
-/** One go at a lesson or quiz: its XP, and the questions solved and ever missed. */
-export const newRun = begunWithPremium => ({
-  begunWithPremium,
-  solved: [],
-  missed: [],
-  xp: 0,
-});
+/**
+ * One go at a lesson or quiz: the lessons it has been let into, the questions
+ * solved and ever missed, and its XP.
+ */
+export const NEW_RUN = { admitted: [], solved: [], missed: [], xp: 0 };
 
 /** The share of questions that were right at the first try, from 0 to 100. */
 export const accuracyOf = ({ solved, missed }) =>

@@ -54,7 +54,8 @@ export const keysOfEvent = (catalog, event) => {
  * rewards}`, where `records` holds only what changed, or a `refused` or `retry`.
  */
 export const applyEvent = (catalog, learner, event) => {
-  if (event.lessonId && !catalog.lesson(event.lessonId)) {
+  const lessonIds = event.lessonId ? [event.lessonId] : event.lessonIds;
+  if (lessonIds && !lessonIds.every(catalog.lesson)) {
     return RETRY;
   }
   const turn = beginTurn(catalog, learner, event);

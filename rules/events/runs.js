@@ -7,24 +7,33 @@ import { identifier } from '../inputs.js';
 import { reviewCard } from '../memory.js';
 import { isBookOpen } from '../premium.js';
 import { questionId, recordKeys } from '../records.js';
-import { accuracyOf, newRun, QUIZ_LENGTH } from '../run.js';
+import { accuracyOf, NEW_RUN, QUIZ_LENGTH } from '../run.js';
 import { XP } from '../xp.js';
 import { refuse } from './turn.js';
 
 const runKey = event => recordKeys.run(event.runId);
 
-const runOf = (turn, event) =>
-  turn.read(runKey(event)) ?? newRun(turn.isPremium);
+const runOf = (turn, event) => turn.read(runKey(event)) ?? NEW_RUN;
+
+/** The run, let into those of the lessons that are open now. It may finish them. */
+const admit = (turn, run, lessonIds) => {
+  const open = lessonIds.filter(id =>
+    isBookOpen(turn.catalog.lesson(id).book, turn.isPremium),
+  );
+  return { ...run, admitted: [...new Set([...run.admitted, ...open])] };
+};
 
 const payRun = (turn, event, run, base) =>
   turn.write(runKey(event), { ...run, xp: run.xp + turn.pay(base) });
 
-/** Notes the access that a run began with, so that it may finish. */
 export const runStarted = {
-  fields: { runId: identifier },
+  fields: {
+    runId: identifier,
+    lessonIds: z.array(identifier).max(QUIZ_LENGTH),
+  },
   keys: event => [runKey(event)],
   apply: (turn, event) => {
-    turn.write(runKey(event), runOf(turn, event));
+    turn.write(runKey(event), admit(turn, runOf(turn, event), event.lessonIds));
   },
 };
 
@@ -38,13 +47,12 @@ export const answer = {
   keys: event => [runKey(event), recordKeys.card(event)],
   apply: (turn, event) => {
     const { catalog, progress, time } = turn;
-    const run = runOf(turn, event);
+    const run = admit(turn, runOf(turn, event), [event.lessonId]);
     const step = catalog.step(event);
     if (!step || !isQuestion(step)) {
       return refuse('not_a_question');
     }
-    const { book } = catalog.lesson(event.lessonId);
-    if (!isBookOpen(book, turn.isPremium || run.begunWithPremium)) {
+    if (!run.admitted.includes(event.lessonId)) {
       return refuse('premium_required');
     }
 
@@ -99,6 +107,9 @@ export const lessonDone = {
       playedAt: Math.max(earlier?.playedAt ?? 0, turn.time),
     });
     turn.progress.lastLessonId = id;
+    if (!earlier) {
+      turn.reward({ type: 'firstFinish', lessonId: id });
+    }
     earnHeroes(turn, turn.catalog.heroesOf(id));
     tickPart(turn, 'lesson');
   },

@@ -7,6 +7,7 @@ import { whenStale } from '../whenStale.js';
 const INPUTS = [
   'app.json',
   'babel.config.cjs',
+  'content/startFailure.json',
   'index.js',
   'metro.config.cjs',
   'package-lock.json',

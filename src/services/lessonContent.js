@@ -55,6 +55,7 @@ export const loadStep = async (library, user, step) => {
     question: questions[choices.indexOf(step)],
     exercise: fromVerse || exercises[stepIndex],
     exerciseEdition: fromVerse ? verse.edition : null,
+    exerciseLanguage: fromVerse ? verse.edition.language : user.language,
   };
 };
 

@@ -1,6 +1,6 @@
 import { offerArtwork, offerQuiz } from '../../rules/offers.js';
 import { recordKeys } from '../../rules/records.js';
-import { stepsLeft } from '../../rules/run.js';
+import { NEW_RUN, stepsLeft } from '../../rules/run.js';
 
 // A lesson's run is kept under the lesson's id, which has no colon.
 export const QUIZ = ':quiz';
@@ -36,7 +36,8 @@ export const openRuns = async ({
         ? offerQuiz(catalog, learner.get(), clock.now())
         : catalog.lesson(slot).steps;
     const runId = newId();
-    record('runStarted', { runId });
+    const lessonIds = [...new Set(steps.map(step => step.lessonId))];
+    record('runStarted', { runId, lessonIds });
     remember(slot, {
       runId,
       cursor: 0,
@@ -51,13 +52,14 @@ export const openRuns = async ({
     const place = places[slot];
     const { runId } = place;
     const steps = place.steps.map(catalog.step);
+    const tally = () => recordOf(place) ?? NEW_RUN;
     let { cursor } = place;
 
     return {
       runId,
       steps,
-      tally: () => recordOf(place),
-      left: () => stepsLeft(steps, recordOf(place), cursor),
+      tally,
+      left: () => stepsLeft(steps, tally(), cursor),
 
       pass: step => {
         cursor = Math.max(cursor, steps.indexOf(step) + 1);

@@ -22,6 +22,7 @@ const user = object({
 
 const RECORDS = {
   run: object({
+    admitted: array(string()),
     solved: array(string()),
     missed: array(string()),
     xp: number(),

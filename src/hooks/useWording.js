@@ -1,0 +1,60 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { parseRef } from '../../rules/books.js';
+
+/** `t`, with the numbers, dates, references and errors of the language shown. */
+export const useWording = () => {
+  const { t, i18n } = useTranslation();
+  const locale = i18n.language;
+
+  return useMemo(() => {
+    // "Psalms" is the book, and "Psalm 23" is one of them.
+    const cited = book =>
+      book === 'PSA' ? t('references.psalm') : t(`books.${book}`);
+
+    const chapter = place =>
+      t(
+        place.book === 'PSA' ? 'references.psalmChapter' : 'references.chapter',
+        { book: cited(place.book), chapter: place.chapter },
+      );
+
+    return {
+      t,
+      number: value => t('common.number', { value }),
+
+      /** A `YYYY-MM-DD`, with the options of Intl.DateTimeFormat. */
+      date: (date, options) =>
+        new Date(date).toLocaleDateString(locale, {
+          ...options,
+          timeZone: 'UTC',
+        }),
+
+      chapter,
+
+      verse: place =>
+        t(place.lastVerse ? 'references.verses' : 'references.verse', {
+          book: cited(place.book),
+          chapter: place.chapter,
+          verse: place.verse,
+          lastVerse: place.lastVerse,
+        }),
+
+      passage: ({ from, to }) => {
+        const [first, last] = [from, to].map(parseRef);
+        return first.chapter === last.chapter
+          ? chapter(first)
+          : t('references.chapters', {
+              book: t(`books.${first.book}`),
+              chapter: first.chapter,
+              lastChapter: last.chapter,
+            });
+      },
+
+      /** A refusal or a failure by its code; a newer server's comes worded. */
+      error: ({ code, message }) =>
+        code
+          ? t([`refusals.${code}`, `errors.${code}`], { defaultValue: message })
+          : t('errors.unexpected'),
+    };
+  }, [t, locale]);
+};

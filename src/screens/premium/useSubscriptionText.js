@@ -1,0 +1,24 @@
+import { localDate } from '../../../rules/dates.js';
+import { useLearner } from '../../hooks/useLearner';
+import { useAccount, useServices } from '../../hooks/useServices';
+import { useWording } from '../../hooks/useWording';
+
+/** The state of the learner's subscription, in a sentence. */
+export const useSubscriptionText = () => {
+  const { t, date } = useWording();
+  const { clock } = useServices();
+  const { billing } = useAccount();
+  // Renders again when the subscription changes.
+  useLearner();
+  const subscription = billing.current();
+  if (!subscription) {
+    return t('premium.status.none');
+  }
+  return t(`premium.status.${subscription.status}`, {
+    date: date(localDate(subscription.expiresAt, clock.utcOffset()), {
+      year: 'numeric',
+      month: 'long',
+      day: 'numeric',
+    }),
+  });
+};

@@ -1,0 +1,2 @@
+/** Tells the platform the interface's language. Phones go by the font instead. */
+export const declareLanguage = () => {};

@@ -1,0 +1,9 @@
+import { StyleSheet, View } from 'react-native';
+
+const Blur = () => <View style={[StyleSheet.absoluteFill, styles.blur]} />;
+
+const styles = StyleSheet.create({
+  blur: { backdropFilter: 'blur(14px)' },
+});
+
+export default Blur;
