@@ -1,3 +1,8 @@
+import { listBadges } from './badges.js';
+
+/** The id of the scene that a book's cards show when they have none of their own. */
+export const BOOK_SCENE = 'default';
+
 export const isQuestion = step => step.type !== 'verse';
 
 const describeLesson = lesson => {
@@ -20,15 +25,23 @@ const describeLesson = lesson => {
 };
 
 /**
- * Indexes lessons (`{id, book, steps: [{type, ref}]}`, in Bible order) and heroes.
+ * Indexes lessons (`{id, book, steps: [{type, ref}]}`, in Bible order), heroes and
+ * badge families.
  * Each step learns its place and the card whose verse it is about.
  */
-export const createCatalog = content => {
+export const createCatalog = ({
+  heroes,
+  badges: families = [],
+  ...content
+}) => {
   const lessons = content.lessons.map(describeLesson);
+  const badges = listBadges(families);
   const lessonsById = new Map(lessons.map(lesson => [lesson.id, lesson]));
   return {
     lessons,
-    heroes: content.heroes,
+    heroes,
+    badges,
+    badge: id => badges.find(badge => badge.id === id),
     lesson: id => lessonsById.get(id),
     lessonsOf: book => lessons.filter(lesson => lesson.book === book),
     step: ({ lessonId, stepIndex }) =>
@@ -37,8 +50,8 @@ export const createCatalog = content => {
       lessons
         .flatMap(({ cards }) => cards)
         .find(card => card.sceneId === sceneId),
-    hero: id => content.heroes.find(hero => hero.id === id),
+    hero: id => heroes.find(hero => hero.id === id),
     heroesOf: lessonId =>
-      content.heroes.filter(hero => hero.lessons.includes(lessonId)),
+      heroes.filter(hero => hero.lessons.includes(lessonId)),
   };
 };

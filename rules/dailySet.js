@@ -6,7 +6,10 @@ export const SET_PARTS = ['lesson', 'quiz', 'prayer', 'hero'];
 
 const STREAK_PARTS = ['lesson', 'quiz', 'prayer'];
 
-/** A day's XP, and the earliest time at which each part of its set was done. */
+/**
+ * A day's XP, and the earliest time at which each part of its set was done. It
+ * gains `studyTime`, `quizAsked` and `quizRight` as they come about.
+ */
 export const EMPTY_DAY = { xp: 0, parts: {} };
 
 export const partsDone = day => SET_PARTS.filter(part => part in day.parts);
@@ -26,9 +29,14 @@ export const tickPart = (turn, part) => {
 
   if (isActiveDay(after) && !isActiveDay(before)) {
     extendStreak(turn);
+    turn.count('days');
+    if (turn.isPremium) {
+      turn.count('premiumDays');
+    }
   }
   if (isSetComplete(after) && !isSetComplete(before)) {
     turn.payBonus(XP.dailySet);
+    turn.count('sets');
     turn.reward({ type: 'dailySet' });
   }
 };

@@ -11,7 +11,13 @@ export const earnHeroes = (turn, heroes) => {
     const [earned, ...lessons] = heroKeys(hero).map(turn.read);
     if (!earned && lessons.every(Boolean)) {
       turn.write(recordKeys.hero(hero.id), { earnedAt: turn.time });
-      turn.reward({ type: 'hero', heroId: hero.id });
+      turn.count('heroes');
+      const isWaiting = hero.premium && !turn.isPremium;
+      turn.reward({
+        type: 'hero',
+        heroId: hero.id,
+        ...(isWaiting && { isWaiting }),
+      });
     }
   }
 };

@@ -11,6 +11,7 @@ export const NEW_PROGRESS = {
   latestSpan: null,
   longestStreak: 0,
   lastLessonId: null,
+  totals: {},
 };
 
 /** What a learner sees of their progress at a moment, on a local date. */

@@ -11,6 +11,8 @@ export const recordKeys = {
   card: question => `card:${questionId(question)}`,
   lesson: lessonId => `lesson:${lessonId}`,
   hero: heroId => `hero:${heroId}`,
+  book: book => `book:${book}`,
+  badge: badgeId => `badge:${badgeId}`,
   artwork: sceneId => `artwork:${sceneId}`,
 };
 

@@ -9,11 +9,12 @@ export const QUIZ_LENGTH = 5;
  */
 export const NEW_RUN = { admitted: [], solved: [], missed: [], xp: 0 };
 
+export const rightFirstTime = ({ solved, missed }) =>
+  solved.filter(id => !missed.includes(id)).length;
+
 /** The share of questions that were right at the first try, from 0 to 100. */
-export const accuracyOf = ({ solved, missed }) =>
-  Math.round(
-    (100 * solved.filter(id => !missed.includes(id)).length) / solved.length,
-  );
+export const accuracyOf = run =>
+  Math.round((100 * rightFirstTime(run)) / run.solved.length);
 
 /**
  * What is left of a run: the steps not yet reached, then the missed questions.

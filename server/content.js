@@ -19,6 +19,7 @@ export const readContent = () => ({
     })),
   ),
   heroes: readJson('heroes.json'),
+  badges: readJson('badges.json'),
   refusals: Object.fromEntries(
     LANGUAGE_CODES.map(code => [
       code,

@@ -30,7 +30,9 @@ test('a new learner’s state is complete and empty', async () => {
 
 test('it holds what changed after `since`, whoever changed it', async () => {
   const { revision } = await stateAfter(lesson(), 0);
-  await phone.sync([event('runStarted', { runId: 'elsewhere' })]);
+  await phone.sync([
+    event('runStarted', { runId: 'elsewhere', lessonIds: [] }),
+  ]);
   const state = await stateAfter([event('prayerDone')], revision);
   expect(state).toMatchObject({
     revision: 3,

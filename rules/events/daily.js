@@ -5,6 +5,7 @@ export const prayerDone = {
   apply: turn => {
     if (!('prayer' in turn.day().parts)) {
       turn.pay(XP.prayer);
+      turn.count('prayers');
     }
     tickPart(turn, 'prayer');
   },

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { awardBadges } from '../badges.js';
 import { dateOfEvent } from '../dates.js';
 import { utcOffset } from '../inputs.js';
 import { recordKeys } from '../records.js';
@@ -38,8 +39,14 @@ export const parseEvent = raw => {
   return kind ? { event: parsed.data } : RETRY;
 };
 
+const knowsLessons = (catalog, { lessonId, lessonIds = [] }) =>
+  (lessonId ? [lessonId] : lessonIds).every(catalog.lesson);
+
 /** The keys of every record that applying the event may read. */
 export const keysOfEvent = (catalog, event) => {
+  if (!knowsLessons(catalog, event)) {
+    return [];
+  }
   const date = dateOfEvent(event);
   return [
     recordKeys.day(date),
@@ -54,8 +61,7 @@ export const keysOfEvent = (catalog, event) => {
  * rewards}`, where `records` holds only what changed, or a `refused` or `retry`.
  */
 export const applyEvent = (catalog, learner, event) => {
-  const lessonIds = event.lessonId ? [event.lessonId] : event.lessonIds;
-  if (lessonIds && !lessonIds.every(catalog.lesson)) {
+  if (!knowsLessons(catalog, event)) {
     return RETRY;
   }
   const turn = beginTurn(catalog, learner, event);
@@ -70,6 +76,7 @@ export const applyEvent = (catalog, learner, event) => {
   if (level > levelOf(learner.progress.xp).level) {
     rewards.push({ type: 'level', level });
   }
+  awardBadges(turn, learner.progress);
   return {
     status: 'applied',
     user: outcome ? { ...learner.user, ...outcome.profile } : learner.user,

@@ -2,12 +2,13 @@ import { z } from 'zod';
 import { isQuestion } from '../catalog.js';
 import { tickPart } from '../dailySet.js';
 import { loseHeart } from '../hearts.js';
-import { earnHeroes, heroKeys } from '../heroes.js';
 import { identifier } from '../inputs.js';
+import { finishLesson, lessonKeys } from '../lessons.js';
 import { reviewCard } from '../memory.js';
 import { isBookOpen } from '../premium.js';
 import { questionId, recordKeys } from '../records.js';
-import { accuracyOf, NEW_RUN, QUIZ_LENGTH } from '../run.js';
+import { accuracyOf, NEW_RUN, QUIZ_LENGTH, rightFirstTime } from '../run.js';
+import { clockRun } from '../stats.js';
 import { XP } from '../xp.js';
 import { refuse } from './turn.js';
 
@@ -23,8 +24,11 @@ const admit = (turn, run, lessonIds) => {
   return { ...run, admitted: [...new Set([...run.admitted, ...open])] };
 };
 
+const saveRun = (turn, event, run) =>
+  turn.write(runKey(event), clockRun(turn, run));
+
 const payRun = (turn, event, run, base) =>
-  turn.write(runKey(event), { ...run, xp: run.xp + turn.pay(base) });
+  saveRun(turn, event, { ...run, xp: run.xp + turn.pay(base) });
 
 export const runStarted = {
   fields: {
@@ -33,7 +37,7 @@ export const runStarted = {
   },
   keys: event => [runKey(event)],
   apply: (turn, event) => {
-    turn.write(runKey(event), admit(turn, runOf(turn, event), event.lessonIds));
+    saveRun(turn, event, admit(turn, runOf(turn, event), event.lessonIds));
   },
 };
 
@@ -74,10 +78,14 @@ export const answer = {
     }
     if (event.correct) {
       payRun(turn, event, { ...run, solved: [...run.solved, id] }, XP.answer);
+      turn.count('answers');
+      if (run.missed.includes(id)) {
+        turn.count('secondTries');
+      }
     } else {
       // In the order of the latest miss, which is the order they return in.
       const missed = [...run.missed.filter(other => other !== id), id];
-      turn.write(runKey(event), { ...run, missed });
+      saveRun(turn, event, { ...run, missed });
     }
   },
 };
@@ -86,13 +94,14 @@ export const lessonDone = {
   fields: { runId: identifier, lessonId: identifier },
   keys: (event, catalog) => [
     runKey(event),
-    recordKeys.lesson(event.lessonId),
-    ...catalog.heroesOf(event.lessonId).flatMap(heroKeys),
+    ...lessonKeys(catalog, catalog.lesson(event.lessonId)),
   ],
   apply: (turn, event) => {
     const run = runOf(turn, event);
-    const { id, questions } = turn.catalog.lesson(event.lessonId);
-    if (!questions.every(step => run.solved.includes(questionId(step)))) {
+    const lesson = turn.catalog.lesson(event.lessonId);
+    if (
+      !lesson.questions.every(step => run.solved.includes(questionId(step)))
+    ) {
       return refuse('run_unfinished');
     }
     if (run.finishedOn) {
@@ -100,17 +109,7 @@ export const lessonDone = {
     }
     payRun(turn, event, { ...run, finishedOn: turn.date }, XP.lesson);
 
-    const earlier = turn.read(recordKeys.lesson(id));
-    turn.write(recordKeys.lesson(id), {
-      bestScore: Math.max(earlier?.bestScore ?? 0, accuracyOf(run)),
-      completedAt: Math.min(earlier?.completedAt ?? Infinity, turn.time),
-      playedAt: Math.max(earlier?.playedAt ?? 0, turn.time),
-    });
-    turn.progress.lastLessonId = id;
-    if (!earlier) {
-      turn.reward({ type: 'firstFinish', lessonId: id });
-    }
-    earnHeroes(turn, turn.catalog.heroesOf(id));
+    finishLesson(turn, lesson, accuracyOf(run));
     tickPart(turn, 'lesson');
   },
 };
@@ -127,6 +126,11 @@ export const quizDone = {
       return;
     }
     payRun(turn, event, { ...run, finishedOn: turn.date }, XP.quiz);
+    turn.count('quizzes');
+    turn.addToDay({
+      quizAsked: run.solved.length,
+      quizRight: rightFirstTime(run),
+    });
 
     const { artworkId } = event;
     if (artworkId && !('quiz' in turn.day().parts)) {

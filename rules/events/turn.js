@@ -4,6 +4,14 @@ import { isPremiumAt } from '../premium.js';
 import { recordKeys } from '../records.js';
 import { multiplied } from '../xp.js';
 
+const added = (figures, amounts) => {
+  const sums = { ...figures };
+  for (const [name, amount] of Object.entries(amounts)) {
+    sums[name] = (sums[name] ?? 0) + amount;
+  }
+  return sums;
+};
+
 /** One event's working copy of a learner: it collects changes and alters nothing. */
 export const beginTurn = (catalog, learner, event) => {
   const time = Date.parse(event.at);
@@ -16,9 +24,12 @@ export const beginTurn = (catalog, learner, event) => {
   const write = (key, record) => records.set(key, record);
   const day = () => read(recordKeys.day(date)) ?? EMPTY_DAY;
 
+  const addToDay = amounts =>
+    write(recordKeys.day(date), added(day(), amounts));
+
   const payBonus = amount => {
     progress.xp += amount;
-    write(recordKeys.day(date), { ...day(), xp: day().xp + amount });
+    addToDay({ xp: amount });
   };
 
   const pay = base => {
@@ -38,6 +49,10 @@ export const beginTurn = (catalog, learner, event) => {
     read,
     write,
     day,
+    addToDay,
+    count: total => {
+      progress.totals = added(progress.totals, { [total]: 1 });
+    },
     pay,
     payBonus,
     reward: reward => rewards.push(reward),

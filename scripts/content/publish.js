@@ -47,8 +47,12 @@ const sceneFiles = ({ scenes }) =>
     Object.entries(scenes).map(([book, own]) => [`scenes/${book}.json`, own]),
   );
 
-const catalogOf = ({ lessons, heroes, portraits, prayers }, editions) => ({
+const catalogOf = (
+  { lessons, heroes, portraits, badges, prayers },
+  editions,
+) => ({
   lessons,
+  badges,
   heroes: heroes.map(hero => ({ ...hero, portrait: portraits[hero.id] })),
   prayers,
   editions,

@@ -1,13 +1,9 @@
-import fs from 'node:fs';
-import path from 'node:path';
+import { listBadges } from '../../rules/badges.js';
+import { BOOK_SCENE } from '../../rules/catalog.js';
 import { LANGUAGE_CODES } from '../../rules/languages.js';
-import { readJson } from '../bibles/files.js';
-import { CONTENT } from '../paths.js';
 import { languageFaults } from './checks/index.js';
 import { runCommand } from './contentError.js';
 import { readLanguage, readSources } from './sources.js';
-
-const BADGES = path.join(CONTENT, 'badges.json');
 
 /** English left in a translation counts as missing. */
 const countMissing = (code, english) =>
@@ -15,15 +11,17 @@ const countMissing = (code, english) =>
     ['missing', 'english'].includes(kind),
   ).length;
 
-const reportOf = ({ lessons, heroes, scenes, languages }) => ({
+const reportOf = ({ lessons, heroes, badges, scenes, languages }) => ({
   lessons: lessons.map(({ id, book, steps }) => ({
     id,
     book,
     steps: steps.map(({ type }) => type),
   })),
   heroes: heroes.length,
-  badges: fs.existsSync(BADGES) ? readJson(BADGES).length : 0,
-  artworks: Object.values(scenes).flatMap(Object.keys).length,
+  badges: listBadges(badges).length,
+  artworks: Object.values(scenes)
+    .flatMap(Object.keys)
+    .filter(id => id !== BOOK_SCENE).length,
   missingStrings: Object.fromEntries(
     LANGUAGE_CODES.map(code => [code, countMissing(code, languages.en)]),
   ),

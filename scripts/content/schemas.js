@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { CLUB_RULE_TYPES, LEARNER_RULE_TYPES } from '../../rules/badges.js';
 import { BOOKS } from '../../rules/books.js';
 
 const PRAYER_COUNT = 31;
@@ -27,6 +28,34 @@ export const heroesSchema = z.array(
     passages: z.array(passage).min(1),
   }),
 );
+
+const badgeFamily = (kinds, ruleTypes) =>
+  z.strictObject({
+    ruleType: z.enum(ruleTypes),
+    kind: z.literal(kinds),
+    icon: text,
+    color: z.string().regex(/^#[\dA-F]{6}$/i, 'is not like #1F9D55'),
+    thresholds: z
+      .array(z.int().positive())
+      .min(1)
+      .refine(
+        marks => marks.every((mark, n) => n === 0 || mark > marks[n - 1]),
+        'do not rise',
+      ),
+  });
+
+export const badgesSchema = z
+  .array(
+    z.discriminatedUnion('kind', [
+      badgeFamily(['personal', 'premium'], LEARNER_RULE_TYPES),
+      badgeFamily(['club'], CLUB_RULE_TYPES),
+    ]),
+  )
+  .refine(
+    families =>
+      new Set(families.map(family => family.ruleType)).size === families.length,
+    'has two families of one rule type',
+  );
 
 export const prayersSchema = z.array(ref).length(PRAYER_COUNT);
 

@@ -9,6 +9,7 @@ import { CONTENT } from '../paths.js';
 import { ContentError } from './contentError.js';
 import {
   areaSchema,
+  badgesSchema,
   heroesSchema,
   LANGUAGE_FILES,
   lessonsSchema,
@@ -88,6 +89,7 @@ export const readSources = (root = CONTENT) => {
       (lessons[book] ?? []).map(lesson => ({ ...lesson, book })),
     ),
     heroes: readFile(root, 'heroes.json', heroesSchema),
+    badges: readFile(root, 'badges.json', badgesSchema),
     prayers: readFile(root, 'prayers.json', prayersSchema),
     scenes: readByBook(root, 'scenes', z.record(z.string(), sceneSchema)),
     portraits: readFile(

@@ -1,4 +1,5 @@
 import { BOOKS, parseRef } from '../../rules/books.js';
+import { BOOK_SCENE } from '../../rules/catalog.js';
 import { ContentError } from './contentError.js';
 import { cardRefs, sceneIds, stepsOfType, textOf } from './lessons.js';
 
@@ -87,13 +88,17 @@ const exactKeys = (...given) => [
 const inBook = (lessons, book) =>
   lessons.filter(lesson => lesson.book === book);
 
+const sceneFaults = (book, scenes, ids) => {
+  const file = `scenes/${book}.json`;
+  return [
+    ...(scenes?.[BOOK_SCENE] ? [] : missingKeys(file, scenes, ids)),
+    ...strayKeys(file, scenes, [BOOK_SCENE, ...ids]),
+  ];
+};
+
 const artRules = ({ lessons, scenes, heroes, portraits }) => [
   ...BOOKS.flatMap(book =>
-    exactKeys(
-      `scenes/${book}.json`,
-      scenes[book],
-      inBook(lessons, book).flatMap(sceneIds),
-    ),
+    sceneFaults(book, scenes[book], inBook(lessons, book).flatMap(sceneIds)),
   ),
   ...exactKeys(
     'portraits.json',
@@ -130,6 +135,13 @@ function* textRules({ lessons, heroes, languages }) {
   }
 }
 
+const badgeRules = ({ badges, languages }) =>
+  exactKeys(
+    'en/interface/badges.json',
+    languages.en.areas.badges?.families,
+    badges.map(({ ruleType }) => ruleType),
+  );
+
 // The built strings hold these beside the interface's areas.
 const RESERVED_AREAS = [
   'books',
@@ -154,6 +166,7 @@ const RULES = [
   prayerRules,
   artRules,
   textRules,
+  badgeRules,
   areaRules,
 ];
 

@@ -1,4 +1,5 @@
 import { BOOKS, parseRef } from '../../rules/books.js';
+import { BOOK_SCENE } from '../../rules/catalog.js';
 import { contentPaths } from './library';
 
 const PRAYERS = 'prayers';
@@ -27,7 +28,8 @@ const canPlayVerse = (library, { language, translation }, verse) =>
 
 export const loadScene = async (library, { lessonId, sceneId }) => {
   const { book } = library.catalog.lesson(lessonId);
-  return (await library.read(contentPaths.scenes(book)))[sceneId];
+  const scenes = await library.read(contentPaths.scenes(book));
+  return scenes[sceneId] ?? scenes[BOOK_SCENE];
 };
 
 /** A step with its words and picture, in the learner's language and Bible. */

@@ -64,6 +64,7 @@ export const ACCOUNT_VALUES = {
       latestEventTime: number(),
       latestSpan: span.nullable(),
       longestStreak: number(),
+      totals: record(string(), number()),
     }),
     premium: array(object({ startsAt: number(), expiresAt: number() })),
     records: record(string(), z.any()).refine(records =>
