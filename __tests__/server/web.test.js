@@ -52,7 +52,7 @@ test('the page has a policy that works over plain HTTP', async () => {
   const policy = response.headers.get('content-security-policy').split(';');
   expect(policy).toEqual(
     expect.arrayContaining([
-      "script-src 'self' 'wasm-unsafe-eval'",
+      "script-src 'self'",
       "style-src 'self' 'unsafe-inline'",
       "img-src 'self' data: blob:",
     ]),

@@ -1,7 +1,7 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { runExpo } from '../expo.js';
-import { ROOT, WEB } from '../paths.js';
+import { WEB } from '../paths.js';
 import { whenStale } from '../whenStale.js';
 
 const INPUTS = [
@@ -17,18 +17,8 @@ const INPUTS = [
   'src',
 ];
 
-// Lottie's browser player would otherwise fetch this from a CDN.
-const LOTTIE_PLAYER = path.join(
-  ROOT,
-  'node_modules/@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm',
-);
-
 const exportApp = async folder => {
   await runExpo(['export', '--platform', 'web', '--output-dir', folder]);
-  await fs.copyFile(
-    LOTTIE_PLAYER,
-    path.join(folder, path.basename(LOTTIE_PLAYER)),
-  );
   // Workbox is slow to load, and most starts rebuild nothing.
   const { writeServiceWorker } = await import('./serviceWorker.js');
   await writeServiceWorker(folder);

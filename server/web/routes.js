@@ -5,7 +5,7 @@ import fastifyStatic from '@fastify/static';
 const HEADERS = {
   contentSecurityPolicy: {
     directives: {
-      scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+      scriptSrc: ["'self'"],
       styleSrc: ["'self'", "'unsafe-inline'"],
       imgSrc: ["'self'", 'data:', 'blob:'],
       fontSrc: ["'self'", 'data:'],

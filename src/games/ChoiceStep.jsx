@@ -59,7 +59,7 @@ const ChoiceStep = ({ content, seed, value, onChange, isMarked }) => {
 
   return (
     <>
-      <Prompt scene={content.scene} title={prompt} />
+      <Prompt scene={content.scene} title={prompt} roomNeeded={740} />
       <View role="radiogroup" aria-label={prompt} style={styles.options}>
         {options.map(option => (
           <Option

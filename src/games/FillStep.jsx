@@ -35,6 +35,7 @@ const FillStep = ({ content, seed, value, onChange }) => {
         scene={content.scene}
         title={t('lesson.fillTitle')}
         note={useSourceNote(content)}
+        roomNeeded={640}
       />
       <View
         accessible

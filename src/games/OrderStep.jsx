@@ -51,6 +51,7 @@ const OrderStep = ({ content, seed, value = NONE, onChange }) => {
         scene={content.scene}
         title={t('lesson.orderTitle')}
         note={useSourceNote(content)}
+        roomNeeded={800}
       />
       <View style={[layout.frosted, styles.tray]}>
         <View

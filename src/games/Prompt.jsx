@@ -4,15 +4,15 @@ import Picture from '../ui/components/Picture';
 import Type from '../ui/components/Type';
 import { colors } from '../ui/stylesheets/theme';
 
-// On a shorter phone the picture would push the answers out of sight.
-const ROOM_FOR_PICTURE = 780;
-
-/** The head of a question: its card's picture, what is asked, and a note. */
-const Prompt = ({ scene, title, note }) => {
+/**
+ * The head of a question: what is asked, a note, and its card's picture on a phone
+ * at least `roomNeeded` tall. On a shorter one it would push the answers out of sight.
+ */
+const Prompt = ({ scene, title, note, roomNeeded }) => {
   const { height, fontScale } = useWindowDimensions();
   return (
     <>
-      {height / fontScale >= ROOM_FOR_PICTURE && (
+      {height / fontScale >= roomNeeded && (
         <Picture scene={scene} style={styles.picture} />
       )}
       <Type variant="heading" role="heading">

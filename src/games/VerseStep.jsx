@@ -16,7 +16,7 @@ const VerseStep = ({ content: { scene, heading, story, verse } }) => (
 
 const styles = StyleSheet.create({
   // The picture takes what room the words leave, so they seldom need scrolling.
-  picture: { flexGrow: 1, minHeight: 150, maxHeight: 330 },
+  picture: { flexGrow: 1, minHeight: 140, maxHeight: 330 },
 });
 
 export default VerseStep;

@@ -29,6 +29,14 @@ export const useWording = () => {
           timeZone: 'UTC',
         }),
 
+      /** The local date of a moment, in full. */
+      day: time =>
+        new Date(time).toLocaleDateString(locale, {
+          year: 'numeric',
+          month: 'long',
+          day: 'numeric',
+        }),
+
       chapter,
 
       verse: place =>

@@ -54,10 +54,18 @@ export const openRuns = async ({
     const steps = place.steps.map(catalog.step);
     const tally = () => recordOf(place) ?? NEW_RUN;
     let { cursor } = place;
+    // All that the run has earned since it was opened, for its finish screen.
+    const rewards = [];
+    const play = (type, fields) => {
+      const outcome = record(type, { runId, ...fields });
+      rewards.push(...(outcome.rewards ?? []));
+      return outcome;
+    };
 
     return {
       runId,
       steps,
+      rewards,
       tally,
       left: () => stepsLeft(steps, tally(), cursor),
 
@@ -67,16 +75,15 @@ export const openRuns = async ({
       },
 
       answer: ({ lessonId, stepIndex }, correct) =>
-        record('answer', { runId, lessonId, stepIndex, correct }),
+        play('answer', { lessonId, stepIndex, correct }),
 
       finish: () => {
         remember(slot, undefined);
         return slot === QUIZ
-          ? record('quizDone', {
-              runId,
+          ? play('quizDone', {
               artworkId: offerArtwork(catalog, learner.get(), runId)?.sceneId,
             })
-          : record('lessonDone', { runId, lessonId: slot });
+          : play('lessonDone', { lessonId: slot });
       },
     };
   };

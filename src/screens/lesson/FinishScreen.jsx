@@ -13,7 +13,7 @@ import Type from '../../ui/components/Type';
 import { layout } from '../../ui/stylesheets/layout';
 import { colors } from '../../ui/stylesheets/theme';
 import ContinueButton from './ContinueButton';
-import Unlock from './Unlock';
+import Unlocks from './Unlocks';
 
 const FinishScreen = ({ navigation, route }) => {
   const { t, number } = useWording();
@@ -48,7 +48,7 @@ const FinishScreen = ({ navigation, route }) => {
     <Frame>
       <Scroll contentStyle={styles.content}>
         <View style={layout.middle}>
-          <Fanfare name="lesson" size={180} />
+          <Fanfare name="lesson" size={160} />
           <Type variant="title" role="heading" centred>
             {t(lesson ? 'finish.lesson' : 'finish.quiz')}
           </Type>
@@ -57,9 +57,7 @@ const FinishScreen = ({ navigation, route }) => {
           </Type>
         </View>
         <Stats stats={stats} />
-        {rewards.map((reward, index) => (
-          <Unlock key={index} reward={reward} />
-        ))}
+        <Unlocks rewards={rewards} />
       </Scroll>
       <Footer>
         <ContinueButton onPress={navigation.goBack} />

@@ -51,11 +51,11 @@ const RunScreen = ({ navigation, route }) => {
 
   const showResult = useCallback(
     finished => {
-      const { rewards } = finished.finish();
+      finished.finish();
       const tally = finished.tally();
       navigation.replace('Finish', {
         slot,
-        rewards,
+        rewards: finished.rewards,
         xp: tally.xp,
         accuracy: accuracyOf(tally),
       });

@@ -22,6 +22,8 @@ const BENEFITS = {
   hearts: 'heart',
   books: 'book-open-page-variant',
   heroes: 'shield-star',
+  stats: 'chart-bar',
+  badges: 'medal',
 };
 
 const PaywallScreen = ({ navigation }) => {
@@ -75,7 +77,7 @@ const PaywallScreen = ({ navigation }) => {
       footer={canBuy && actions}
     >
       <View style={[layout.middle, layout.tight]}>
-        <Icon name="crown" size={48} color={colors.gold} />
+        <Icon name="crown" size={40} color={colors.gold} />
         <Type variant="heading" centred>
           {useSubscriptionText()}
         </Type>

@@ -1,12 +1,10 @@
-import { localDate } from '../../../rules/dates.js';
 import { useLearner } from '../../hooks/useLearner';
-import { useAccount, useServices } from '../../hooks/useServices';
+import { useAccount } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 
 /** The state of the learner's subscription, in a sentence. */
 export const useSubscriptionText = () => {
-  const { t, date } = useWording();
-  const { clock } = useServices();
+  const { t, day } = useWording();
   const { billing } = useAccount();
   // Renders again when the subscription changes.
   useLearner();
@@ -15,10 +13,6 @@ export const useSubscriptionText = () => {
     return t('premium.status.none');
   }
   return t(`premium.status.${subscription.status}`, {
-    date: date(localDate(subscription.expiresAt, clock.utcOffset()), {
-      year: 'numeric',
-      month: 'long',
-      day: 'numeric',
-    }),
+    date: day(subscription.expiresAt),
   });
 };

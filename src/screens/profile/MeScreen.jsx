@@ -1,6 +1,9 @@
 import { View } from 'react-native';
+import { badgeProgress } from '../../../rules/badges.js';
+import { heroProgress } from '../../../rules/heroes.js';
 import { levelOf } from '../../../rules/xp.js';
 import { useLearner, useSummary } from '../../hooks/useLearner';
+import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import Avatar from '../../ui/components/Avatar';
 import Emblem from '../../ui/components/Emblem';
@@ -14,7 +17,11 @@ import { useSubscriptionText } from '../premium/useSubscriptionText';
 
 const MeScreen = ({ navigation }) => {
   const { t, number } = useWording();
-  const { user, progress } = useLearner().learner;
+  const { catalog } = useServices().library;
+  const { learner, time } = useLearner();
+  const { user, progress } = learner;
+  const heroes = catalog.heroes.map(hero => heroProgress(hero, learner, time));
+  const badges = badgeProgress(catalog, learner);
   const stats = [
     {
       icon: 'lightning-bolt',
@@ -48,6 +55,30 @@ const MeScreen = ({ navigation }) => {
         </View>
       </View>
       <Stats stats={stats} />
+      <RowCard
+        leading={<Emblem icon="shield-star" color={colors.violet} />}
+        title={t('hero.title')}
+        subtitle={t('hero.collected', {
+          value: heroes.filter(({ status }) => status === 'earned').length,
+          max: heroes.length,
+        })}
+        onPress={() => navigation.navigate('Heroes')}
+      />
+      <RowCard
+        leading={<Emblem icon="medal" color={colors.teal} />}
+        title={t('badges.title')}
+        subtitle={t('badges.collected', {
+          value: badges.filter(({ isEarned }) => isEarned).length,
+          max: badges.length,
+        })}
+        onPress={() => navigation.navigate('Badges')}
+      />
+      <RowCard
+        leading={<Emblem icon="chart-bar" color={colors.leaf} />}
+        title={t('stats.title')}
+        subtitle={t('stats.subtitle')}
+        onPress={() => navigation.navigate('Stats')}
+      />
       <RowCard
         leading={<Emblem icon="crown" color={colors.amber} />}
         title={t('premium.title')}

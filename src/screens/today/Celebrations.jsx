@@ -17,7 +17,8 @@ import ContinueButton from '../lesson/ContinueButton';
 
 const Celebration = ({ reward, onDone }) => {
   const { t } = useTranslation();
-  const { type, heroId, level, milestone } = reward;
+  const { type, heroId, isWaiting, level, milestone } = reward;
+  const occasion = isWaiting ? 'waitingHero' : type;
   const hero = useServices().library.catalog.hero(heroId);
   const values = {
     level,
@@ -27,7 +28,7 @@ const Celebration = ({ reward, onDone }) => {
     xp: XP.dailySet,
     multiplier: MULTIPLIER,
   };
-  const title = t(`celebrate.${type}.title`, values);
+  const title = t(`celebrate.${occasion}.title`, values);
 
   useEffect(() => {
     haptics.success();
@@ -44,14 +45,18 @@ const Celebration = ({ reward, onDone }) => {
         <Scroll contentStyle={layout.centred}>
           <Fanfare name={type} size={300}>
             {hero && (
-              <Portrait portrait={hero.portrait} size={170} form="gold" />
+              <Portrait
+                portrait={hero.portrait}
+                size={170}
+                form={isWaiting ? 'plain' : 'gold'}
+              />
             )}
           </Fanfare>
           <Type variant="display" role="heading" centred>
             {title}
           </Type>
           <Type color={colors.muted} centred>
-            {t(`celebrate.${type}.text`, values)}
+            {t(`celebrate.${occasion}.text`, values)}
           </Type>
         </Scroll>
         <Footer>

@@ -13,11 +13,13 @@ import Screen from '../../ui/components/Screen';
 import Type from '../../ui/components/Type';
 import { layout } from '../../ui/stylesheets/layout';
 import { colors, radius } from '../../ui/stylesheets/theme';
+import { useBadgeNotice } from '../badges/useBadgeNotice';
 
 const PrayerScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const { clock, notice } = useServices();
   const { record, save } = useAccount();
+  const tellOfBadge = useBadgeNotice();
   // Midnight does not swap the prayer that someone is praying.
   const [date] = useState(clock.today);
   const { value: prayer, ...loading } = usePrayer(date);
@@ -29,6 +31,7 @@ const PrayerScreen = ({ navigation }) => {
       if (xp > 0 && !rewards.some(({ type }) => type === 'dailySet')) {
         notice.set({ key: 'common.xpGained', values: { xp } });
       }
+      tellOfBadge(rewards);
       navigation.goBack();
     }
   });

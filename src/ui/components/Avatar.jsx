@@ -11,6 +11,9 @@ const faceOf = name =>
   createAvatar(thumbs, {
     seed: name,
     randomizeIds: true,
+    scale: 80,
+    eyesColor: hex([colors.ink]),
+    mouthColor: hex([colors.ink]),
     backgroundColor: hex([colors.violet, colors.teal, colors.amber]),
     shapeColor: hex([colors.gold, colors.goldPale, colors.green, colors.alert]),
   })

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../stylesheets/layout';
-import { space } from '../stylesheets/theme';
+import { colors, space } from '../stylesheets/theme';
 import IconButton from './IconButton';
 import Type from './Type';
 
 /** A screen's title, with a way back if it has one, and its children at the end. */
-const Header = ({ title, onBack, children }) => {
+const Header = ({ title, subtitle, onBack, children }) => {
   const { t } = useTranslation();
   return (
     <View style={[layout.column, layout.row, styles.header]}>
@@ -19,13 +19,16 @@ const Header = ({ title, onBack, children }) => {
         />
       )}
       {title ? (
-        <Type
-          variant={onBack ? 'heading' : 'title'}
-          role="heading"
-          style={layout.fill}
-        >
-          {title}
-        </Type>
+        <View style={layout.fill}>
+          <Type variant={onBack ? 'heading' : 'title'} role="heading">
+            {title}
+          </Type>
+          {subtitle ? (
+            <Type variant="small" color={colors.muted}>
+              {subtitle}
+            </Type>
+          ) : null}
+        </View>
       ) : null}
       {children}
     </View>

@@ -1,15 +1,26 @@
-import { DotLottieReact, setWasmUrl } from '@lottiefiles/dotlottie-react';
+// The light player needs no eval, no WebAssembly and nothing from a CDN.
+import player from 'lottie-web/build/player/lottie_light';
+import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
 
-// The player would otherwise fetch this from a CDN.
-setWasmUrl('/dotlottie-player.wasm');
+const Lottie = ({ source, still, size }) => {
+  const holder = useRef(null);
 
-const Lottie = ({ source, still, size }) => (
-  <DotLottieReact
-    data={source}
-    autoplay
-    segment={still ? [source.op - 2, source.op - 1] : undefined}
-    style={{ width: size, height: size }}
-  />
-);
+  useEffect(() => {
+    const animation = player.loadAnimation({
+      container: holder.current,
+      // The player writes into the data that it is given.
+      animationData: structuredClone(source),
+      autoplay: !still,
+      loop: false,
+    });
+    if (still) {
+      animation.goToAndStop(source.op - 1, true);
+    }
+    return () => animation.destroy();
+  }, [source, still]);
+
+  return <View ref={holder} style={{ width: size, height: size }} />;
+};
 
 export default Lottie;

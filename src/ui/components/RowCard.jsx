@@ -16,14 +16,14 @@ const RowCard = ({
   leading,
   title,
   subtitle,
+  note,
   status = 'open',
   onPress,
-  children,
 }) => {
   const Holder = onPress ? Touch : View;
   const control = onPress && {
     onPress,
-    label: [title, subtitle].filter(Boolean).join('\n'),
+    label: [title, subtitle, note].filter(Boolean).join('\n'),
   };
   return (
     <Holder style={[layout.frosted, styles.row]} {...control}>
@@ -35,7 +35,11 @@ const RowCard = ({
             {subtitle}
           </Type>
         ) : null}
-        {children}
+        {note ? (
+          <Type variant="small" color={colors.goldPale}>
+            {note}
+          </Type>
+        ) : null}
       </View>
       {(onPress || status !== 'open') && <Icon {...MARKS[status]} />}
     </Holder>

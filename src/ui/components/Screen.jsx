@@ -1,7 +1,4 @@
-import { useContext } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CoveredFoot } from '../appearance';
-import { space } from '../stylesheets/theme';
+import { useFootRoom } from '../useFootRoom';
 import Footer from './Footer';
 import Frame from './Frame';
 import Header from './Header';
@@ -9,15 +6,13 @@ import Scroll from './Scroll';
 
 /** The usual screen: a header, a scrolling body and perhaps a footer. */
 const Screen = ({ title, onBack, actions, footer, children }) => {
-  const covered = Math.max(useContext(CoveredFoot), useSafeAreaInsets().bottom);
+  const room = useFootRoom();
   return (
     <Frame>
       <Header title={title} onBack={onBack}>
         {actions}
       </Header>
-      <Scroll contentStyle={!footer && { paddingBottom: covered + space.lg }}>
-        {children}
-      </Scroll>
+      <Scroll contentStyle={!footer && room}>{children}</Scroll>
       {footer && <Footer>{footer}</Footer>}
     </Frame>
   );

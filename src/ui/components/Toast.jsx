@@ -23,7 +23,10 @@ const Toast = ({ message }) => {
 const styles = StyleSheet.create({
   holder: { position: 'absolute', pointerEvents: 'none' },
   toast: {
-    padding: space.md,
+    alignSelf: 'center',
+    maxWidth: '100%',
+    paddingVertical: space.md,
+    paddingHorizontal: space.lg,
     borderRadius: radius.md,
     backgroundColor: colors.goldPale,
     boxShadow: `0 4px 16px ${colors.scrim}`,

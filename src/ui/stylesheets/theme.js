@@ -24,6 +24,10 @@ export const colors = {
   violet: '#7C4DF0',
   teal: '#0F9184',
   amber: '#C9701A',
+  leaf: '#259A42',
+  slate: '#585FA6',
+  bronze: '#E3A06B',
+  silver: '#DCE3F2',
 
   rightGround: '#E4F9DC',
   right: '#1B6E1F',

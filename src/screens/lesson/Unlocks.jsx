@@ -5,11 +5,13 @@ import { useServices } from '../../hooks/useServices';
 import Portrait from '../../ui/art/Portrait';
 import Card from '../../ui/components/Card';
 import Emblem from '../../ui/components/Emblem';
+import Medal from '../../ui/components/Medal';
 import Picture from '../../ui/components/Picture';
 import RowCard from '../../ui/components/RowCard';
 import Type from '../../ui/components/Type';
 import { layout } from '../../ui/stylesheets/layout';
 import { colors, radius, TOUCH } from '../../ui/stylesheets/theme';
+import { useBadgeWords } from '../badges/useBadgeWords';
 
 const useCatalog = () => useServices().library.catalog;
 
@@ -59,14 +61,20 @@ const LessonArtworks = ({ lessonId }) => {
   );
 };
 
-const Hero = ({ heroId }) => {
+const Hero = ({ heroId, isWaiting }) => {
   const { t } = useTranslation();
   const { portrait } = useCatalog().hero(heroId);
   return (
     <RowCard
-      leading={<Portrait portrait={portrait} size={TOUCH} form="gold" />}
+      leading={
+        <Portrait
+          portrait={portrait}
+          size={TOUCH}
+          form={isWaiting ? 'plain' : 'gold'}
+        />
+      }
       title={t(`heroes.${heroId}.name`)}
-      subtitle={t('finish.hero')}
+      subtitle={t(isWaiting ? 'finish.waitingHero' : 'finish.hero')}
     />
   );
 };
@@ -82,21 +90,37 @@ const Level = ({ level }) => {
   );
 };
 
-const UNLOCKS = {
-  artwork: Artwork,
-  firstFinish: LessonArtworks,
-  hero: Hero,
-  level: Level,
+const Badge = ({ badgeId }) => {
+  const { t } = useTranslation();
+  const badge = useCatalog().badge(badgeId);
+  const { name, goal } = useBadgeWords()(badge);
+  return (
+    <RowCard
+      leading={<Medal badge={badge} isEarned size={TOUCH} />}
+      title={t('badges.new', { name })}
+      subtitle={goal}
+    />
+  );
 };
 
-/** What a finished run unlocked. Other rewards show elsewhere. */
-const Unlock = ({ reward }) => {
-  const Shown = UNLOCKS[reward.type];
-  return Shown ? <Shown {...reward} /> : null;
+const UNLOCKS = {
+  hero: Hero,
+  artwork: Artwork,
+  firstFinish: LessonArtworks,
+  level: Level,
+  badge: Badge,
 };
+
+/** What a run unlocked, the rarest first. Its other rewards show elsewhere. */
+const Unlocks = ({ rewards }) =>
+  Object.entries(UNLOCKS).flatMap(([type, Shown]) =>
+    rewards
+      .filter(reward => reward.type === type)
+      .map((reward, index) => <Shown key={`${type}${index}`} {...reward} />),
+  );
 
 const styles = StyleSheet.create({
   picture: { aspectRatio: 4 / 3, borderRadius: radius.sm },
 });
 
-export default Unlock;
+export default Unlocks;
