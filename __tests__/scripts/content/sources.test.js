@@ -50,6 +50,7 @@ describe('with English only', () => {
       'lessons',
       'scenes',
       'heroes.json',
+      'badges.json',
       'portraits.json',
       'prayers.json',
     ),
@@ -83,7 +84,14 @@ describe('with English only', () => {
       ([noah]) => noah.lessons.push('gen-zoo'),
     ],
     ['prayers.json', 'the KJV has no PSA.151.1', all => (all[0] = 'PSA.151.1')],
-    ['scenes/GEN.json', 'gen-ark-2 is missing', all => delete all['gen-ark-2']],
+    [
+      'scenes/GEN.json',
+      'gen-ark-2 is missing',
+      all => {
+        delete all['gen-ark-2'];
+        delete all.default;
+      },
+    ],
     [
       'scenes/GEN.json',
       'gen-ark-4 is unknown',
