@@ -23,6 +23,7 @@ const SIGNED_IN = {
   Hero: () => require('../screens/heroes/HeroScreen'),
   Heroes: () => require('../screens/heroes/HeroesScreen'),
   Book: () => require('../screens/journey/BookScreen'),
+  Badges: () => require('../screens/badges/BadgesScreen'),
   Stats: () => require('../screens/profile/StatsScreen'),
   Paywall: () => require('../screens/premium/PaywallScreen'),
   Settings: () => require('../screens/profile/SettingsScreen'),
