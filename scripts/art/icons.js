@@ -8,7 +8,7 @@ import { ROOT } from '../paths.js';
 import { writeFormatted } from './writeFormatted.js';
 
 const USED =
-  'algae amphora camel coral dead-wood deer dolphin flamingo fox hummingbird jellyfish rabbit reed sea-turtle swan wheat'.split(
+  'algae amphora anchor breaking-chain coral cricket dead-wood deer dolphin flamingo fox hand hand-saw harp hummingbird jellyfish key ladder lyre musical-notes olive quill-ink rabbit raven reed rolled-cloth sandal sea-turtle swan tied-scroll two-coins wheat'.split(
     ' ',
   );
 const TARGET = path.join(ROOT, 'src/ui/art/kit/pieces/iconPaths.js');

@@ -1,6 +1,6 @@
-// Renders contact sheets into build/art. An argument keeps only the scenes
+// Renders contact sheets into build/art. An argument keeps only the pictures
 // whose id contains it.
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { Resvg } from '@resvg/resvg-js';
 import { drawScene, focusOf } from '../../src/ui/art/kit/drawScene.js';
@@ -18,6 +18,7 @@ import { svgText } from './svgText.js';
 
 const FOLDER = path.join(BUILD, 'art');
 const GAP = 24;
+const [SMALL, LARGE] = [44, 170];
 const WIDE_HEIGHT = Math.round(WIDTH / 2.3);
 
 /** A cell is {caption, shapes, viewBox, width, height}. */
@@ -69,16 +70,13 @@ const sceneCell = ([id, record], height) => {
   };
 };
 
-const portraitCells = ([id, record]) =>
-  [180, 44].flatMap(size =>
-    PORTRAIT_FORMS.map(form => ({
-      caption: `${id}, ${form}`,
-      shapes: drawPortrait(portraitSchema.parse(record), form),
-      viewBox: `0 0 ${PORTRAIT_SIZE} ${PORTRAIT_SIZE}`,
-      width: size,
-      height: size,
-    })),
-  );
+const portraitCell = ([id, record], form, size) => ({
+  caption: size > SMALL ? id : '',
+  shapes: drawPortrait(portraitSchema.parse(record), form),
+  viewBox: `0 0 ${PORTRAIT_SIZE} ${PORTRAIT_SIZE}`,
+  width: size,
+  height: size,
+});
 
 const poseCell = pose => {
   const pieces = [
@@ -94,13 +92,17 @@ const poseCell = pose => {
 };
 
 const [filter = ''] = process.argv.slice(2);
-const scenes = readScenes().filter(([id]) => id.includes(filter));
+const wanted = records => records.filter(([id]) => id.includes(filter));
+const scenes = wanted(readScenes());
+const portraits = wanted(readPortraits());
+const poses = Object.keys(POSES).filter(pose => pose.includes(filter));
 
+rmSync(FOLDER, { recursive: true, force: true });
 mkdirSync(FOLDER, { recursive: true });
 writeSheets(
   'scenes',
   scenes.map(scene => sceneCell(scene, HEIGHT)),
-  3,
+  4,
   3,
 );
 writeSheets(
@@ -109,5 +111,18 @@ writeSheets(
   4,
   6,
 );
-writeSheets('portraits', readPortraits().flatMap(portraitCells), 6, 6);
-writeSheets('poses', Object.keys(POSES).map(poseCell), 5, 4);
+writeSheets(
+  'portraits',
+  portraits.map(hero => portraitCell(hero, 'plain', LARGE)),
+  8,
+  5,
+);
+writeSheets(
+  'forms',
+  portraits.flatMap(hero =>
+    PORTRAIT_FORMS.map(form => portraitCell(hero, form, SMALL)),
+  ),
+  21,
+  12,
+);
+writeSheets('poses', poses.map(poseCell), 5, 4);

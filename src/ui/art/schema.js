@@ -2,11 +2,17 @@
 import { z } from 'zod';
 import { LANDS } from './kit/lands.js';
 import { PALETTES } from './kit/palettes.js';
-import { CLOTHES, PEOPLE } from './kit/people/person.js';
+import { CLOTHES } from './kit/people/clothes.js';
+import { CROWDS } from './kit/people/crowd.js';
+import { HEADDRESSES, MOODS } from './kit/people/heads.js';
+import { PEOPLE } from './kit/people/person.js';
 import { PROPS } from './kit/people/props.js';
 import { PIECES } from './kit/pieces/index.js';
 import { EMBLEMS } from './kit/portrait/emblems.js';
-import { BEARDS, HAIRSTYLES } from './kit/portrait/features.js';
+import { AGES, EXPRESSIONS } from './kit/portrait/faces.js';
+import { GARMENTS } from './kit/portrait/garments.js';
+import { BEARDS, HAIRSTYLES } from './kit/portrait/hair.js';
+import { HEADWEAR } from './kit/portrait/headwear.js';
 
 const keyOf = table => z.enum(Object.keys(table));
 const colour = z
@@ -54,6 +60,8 @@ const person = z
     skin: colour,
     hair: colour,
     headcloth: colour,
+    headdress: keyOf(HEADDRESSES),
+    mood: keyOf(MOODS),
     marked: z.boolean(),
   })
   .partial().shape;
@@ -64,7 +72,7 @@ const pieceSchema = ([name, { place, poses }]) =>
     ...anyPiece,
     ...BY_PLACE[place],
     ...(poses && { pose: z.enum(poses).optional() }),
-    ...(name in PEOPLE && person),
+    ...((name in PEOPLE || name in CROWDS) && person),
   });
 
 const listOf = pieces =>
@@ -80,6 +88,7 @@ const layer = z.strictObject({
   y: distance,
   x: position.optional(),
   rise: distance.optional(),
+  colour: colour.optional(),
   depth: share.optional(),
   seed: z.int().optional(),
   pieces: listOf(pieces).optional(),
@@ -92,13 +101,23 @@ export const sceneSchema = z.strictObject({
   layers: z.array(layer).min(1),
 });
 
-export const portraitSchema = z.strictObject({
-  ground: colour,
+const sitter = {
   skin: colour,
+  age: keyOf(AGES).optional(),
+  woman: z.boolean().optional(),
+  expression: keyOf(EXPRESSIONS).optional(),
   hair: colour,
   hairstyle: keyOf(HAIRSTYLES),
   beard: keyOf(BEARDS).optional(),
+  headwear: keyOf(HEADWEAR).optional(),
+  garment: keyOf(GARMENTS),
   robe: colour,
-  headcloth: colour.optional(),
+  trim: colour,
+};
+
+export const portraitSchema = z.strictObject({
+  ground: colour,
+  ...sitter,
+  companions: z.array(z.strictObject(sitter)).length(2).optional(),
   emblem: keyOf(EMBLEMS),
 });

@@ -112,3 +112,39 @@ export const fan = (count, spread, radius, x = 0, y = 0) =>
 export const arch = r =>
   path`M${-r} 0C${-r} ${-r * 0.552} ${-r * 0.552} ${-r} 0 ${-r}` +
   path`C${r * 0.552} ${-r} ${r} ${-r * 0.552} ${r} 0`;
+
+/** A round-topped opening that stands on (x, y). */
+export const doorway = (x, y, half, height) =>
+  path`M${x - half} ${y}L${x - half} ${y - height + half}Q${x} ${
+    y - height - half
+  } ${x + half} ${y - height + half}L${x + half} ${y}Z`;
+
+// How much each point of a segment, from its start on, pulls on its middle.
+const MIDDLE_WEIGHTS = {
+  Q: [0.25, 0.5, 0.25],
+  C: [0.125, 0.375, 0.375, 0.125],
+};
+
+/** Each segment's end and each curve's middle: enough to measure a path by. */
+export const pointsAlong = d => {
+  const points = [];
+  for (const [, command, numbers] of d.matchAll(/([MLQC])([^A-Z]+)/g)) {
+    const values = [
+      ...(points[points.length - 1] ?? []),
+      ...numbers.split(' ').map(Number),
+    ];
+    const weights = MIDDLE_WEIGHTS[command];
+    if (weights) {
+      points.push(
+        [0, 1].map(axis =>
+          weights.reduce(
+            (sum, weight, i) => sum + weight * values[i * 2 + axis],
+            0,
+          ),
+        ),
+      );
+    }
+    points.push(values.slice(-2));
+  }
+  return points;
+};

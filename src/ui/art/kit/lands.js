@@ -1,4 +1,5 @@
 import { HEIGHT, WIDTH, bar, oval, path, polygon, times } from './geometry.js';
+import { INTERIORS } from './interiors.js';
 import { downward, faint, flat, line } from './paint.js';
 
 // A land is ({y, rise, x}, random) => {ground, shapes, haze?}. `ground(x)` is
@@ -153,4 +154,5 @@ export const LANDS = {
   field,
   lake,
   waves,
+  ...INTERIORS,
 };

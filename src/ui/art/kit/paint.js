@@ -1,3 +1,5 @@
+import { moved } from './geometry.js';
+
 // A shape is {d, paint, width?, opacity?, shines?}. Its paint is a hex colour,
 // one of the layer's inks ('leaf', 'light'...) or a gradient of those.
 
@@ -49,3 +51,11 @@ export const halo = (colour, radius, strength, centre = [0, 0]) =>
     [0.65, colour, strength * 0.15],
     [1, colour, 0],
   );
+
+/** The same shapes somewhere else. Gradients stay put, so use flat paints. */
+export const movedShapes = (shapes, place) =>
+  shapes.map(shape => ({
+    ...shape,
+    d: moved(shape.d, place),
+    ...(shape.width && { width: shape.width * (place.scale ?? 1) }),
+  }));

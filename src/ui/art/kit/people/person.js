@@ -1,14 +1,19 @@
-import { bar, leaf, limb, moved, oval, times, toward } from '../geometry.js';
-import { darker, flat, shining } from '../paint.js';
+import { bar, each, leaf, limb, moved, oval, toward } from '../geometry.js';
+import { darker, flat, movedShapes, shining } from '../paint.js';
 import { standing } from '../pieces/kinds.js';
+import { CLOTHES } from './clothes.js';
 import {
   BEARD,
   EYE,
   FACE,
+  HEAD_CORD,
   HEADCLOTH,
+  HEADDRESSES,
   MARK,
+  MOODS,
   PARTED_HAIR,
   SHORT_HAIR,
+  TEARS,
   TRESSES,
 } from './heads.js';
 import { POSES, STANCES } from './poses.js';
@@ -20,19 +25,10 @@ const TORSO =
   'M-8 1Q-11 -14 -10 -23Q-9 -29 -2 -29.6L3 -29.6Q9 -29 9.6 -22Q10 -12 8 1Z';
 const SASH = 'M-8.8 -4L8.8 -4L8.4 1L-8.4 1Z';
 
-const hem = y =>
-  times(5, i => leaf(i * 4.8 - 9.6, y, 15, 196 - i * 8, 5)).join('');
-
-export const CLOTHES = {
-  robe: { skirt: 'long', sleeves: true, colour: '#d9604a' },
-  tunic: { skirt: 'short', colour: '#e8d0a0' },
-  skins: { skirt: 'short', colour: '#e8c48c', trim: hem(20) },
-  leaves: {
-    skirt: 'short',
-    colour: '#62b84e',
-    trim: hem(-24) + hem(-12) + hem(6),
-  },
-};
+const WINGS = each(
+  leaf,
+  '-6 -20 58 -22 13, -6 -20 54 -42 12, -6 -19 46 -63 11, -6 -18 37 -86 10, -6 -17 29 -112 9',
+);
 
 const armFrom = (shoulder, [upper, lower]) => {
   const elbow = toward(shoulder, 180 - upper, 15);
@@ -47,7 +43,14 @@ const armFrom = (shoulder, [upper, lower]) => {
 
 const drawPerson = (
   item,
-  { hairstyle, hair: usualHair, tresses = '', headSize = 1.08, longSkirt },
+  {
+    hairstyle,
+    hair: usualHair,
+    tresses = '',
+    headSize = 1.08,
+    longSkirt,
+    wings = '',
+  },
 ) => {
   const {
     pose = 'stand',
@@ -56,6 +59,8 @@ const drawPerson = (
     hair = usualHair,
     holds,
     marked,
+    mood,
+    headdress,
   } = item;
   const { stance, lean, nod, near, far } = POSES[pose];
   const { hip, legs, fold, ...skirts } = STANCES[stance];
@@ -74,19 +79,23 @@ const drawPerson = (
   const [handX, handY] = arms[1].hand;
   const held = holds ? PROPS[holds]() : [];
 
+  const details =
+    (MOODS[mood] ?? EYE) + (headcloth && !tresses ? HEAD_CORD : '');
+  const shapesOn = (part, shapes = []) =>
+    shapes.map(shape => ({ ...shape, d: part(shape.d) }));
+
   return [
+    shining(flat('#ffe9a8', onBack(wings))),
     flat(skin, legs, bar(...chest, x, y, 2.8)),
     flat(colour, skirts[longSkirt ? 'long' : clothes.skirt], onBack(TORSO)),
     flat(
       darker(colour),
-      fold,
+      clothes.ornaments ? '' : fold,
       onBack(SASH + (clothes.trim ?? '')),
       ...arms.map(arm => (clothes.sleeves ? arm.sleeve : '')),
     ),
-    ...held.map(shape => ({
-      ...shape,
-      d: moved(shape.d, { x: handX, y: handY }),
-    })),
+    ...shapesOn(onBack, clothes.ornaments),
+    ...movedShapes(held, { x: handX, y: handY }),
     flat(
       skin,
       onHead(FACE),
@@ -95,8 +104,10 @@ const drawPerson = (
       ),
     ),
     flat(hair, onHead(hairstyle), headcloth ? '' : hanging(tresses)),
-    flat(DARK_HAIR, item.tone ? '' : onHead(EYE)),
     flat(headcloth, headcloth ? onHead(HEADCLOTH) : ''),
+    flat(DARK_HAIR, item.tone ? '' : onHead(details)),
+    ...shapesOn(onHead, HEADDRESSES[headdress]),
+    shining(flat('#8fe0ff', mood === 'crying' ? onHead(TEARS) : '')),
     shining(flat('#fff3b0', marked ? onHead(MARK) : '')),
   ].filter(shape => shape.d);
 };
@@ -114,5 +125,6 @@ export const PEOPLE = {
     hair: DARK_HAIR,
     longSkirt: true,
   }),
+  angel: person({ hairstyle: SHORT_HAIR, hair: '#8a563c', wings: WINGS }),
   child: person({ hairstyle: SHORT_HAIR, hair: DARK_HAIR, headSize: 1.5 }),
 };

@@ -36,6 +36,30 @@ export const STANCES = {
     short: 'M-16 -13L0 -16L9 -25Q14 -27 16 -20L8 0L-12 0Q-19 -2 -16 -13Z',
     fold: 'M10 -19L2 -2L-5 -2Z',
   },
+  crouch: {
+    hip: [-12, -20],
+    legs: each(bar, '0 -4 -26 -3 4 2.4, -26 -3 -32 -1.5 2'),
+    long: 'M-25 0C-28 -18 -22 -29 -10 -28.4Q4 -16 5 0Z',
+    short: 'M-20 0C-26 -18 -22 -29 -10 -28.4Q4 -16 5 0Z',
+    fold: 'M-14 -14L-3 -3L-14 -3Z',
+  },
+  seat: {
+    hip: [-6, -31],
+    legs: each(
+      bar,
+      '-4 -30 14 -29 4, 14 -29 14 -2 3.6 2.2, 14 -1.6 20 -1.4 1.8',
+    ),
+    long: 'M-14 -35L12 -35Q19 -34 19 -27L20 -6L7 -5L6 -23L-10 -23Q-16 -25 -14 -35Z',
+    short: 'M-14 -35L12 -35Q17 -30 12 -23L-10 -23Q-16 -25 -14 -35Z',
+    fold: 'M-6 -27L10 -30L9 -24L-6 -24Z',
+  },
+  lie: {
+    hip: [0, -8],
+    legs: each(bar, '20 -10 47 -3 3.6 2.2, 47 -3 50 -8 1.8'),
+    long: 'M-2 -16L20 -19Q32 -15 43 -9L42 0L-2 0Z',
+    short: 'M-2 -16L20 -17L24 0L-2 0Z',
+    fold: 'M4 -8L22 -11L22 -6Z',
+  },
 };
 
 const pose = (stance, lean, nod, near, far) => ({
@@ -71,4 +95,20 @@ export const POSES = {
   cower: pose('kneel', 14, 10, [20, 120], [96, 160]),
   sit: pose('sit', -6, -8, [-26, -14], [44, 74]),
   greet: pose('sit', -4, -14, [-26, -14], [96, 116]),
+  cradle: pose('stand', -2, 16, [20, 92], [14, 100]),
+  give: pose('stand', 5, 4, [48, 88], [52, 96]),
+  laugh: pose('stand', -8, -14, [8, 84], [50, 178]),
+  vow: pose('stand', 0, -4, [14, 128], [76, 170]),
+  shoulder: pose('stride', 2, 0, [-20, -4], [110, 196]),
+  run: pose('stride', 17, -12, [-66, -8], [56, 122]),
+  lead: pose('stride', 9, -4, [-56, -68], [84, 104]),
+  embrace: pose('stride', 9, 10, [62, 100], [84, 104]),
+  wrestle: pose('stride', 30, -6, [54, 96], [92, 104]),
+  bow: pose('crouch', 80, 10, [40, 74], [62, 92]),
+  plead: pose('kneel', 6, -22, [70, 110], [88, 126]),
+  mourn: pose('kneel', 20, 26, [46, 150], [24, 170]),
+  seated: pose('seat', -2, 0, [10, 76], [30, 88]),
+  bless: pose('seat', 8, 4, [72, 92], [86, 100]),
+  cross: pose('seat', 0, 8, [34, 72], [-34, -72]),
+  sleep: pose('lie', -80, 6, [70, 110], [80, 96]),
 };

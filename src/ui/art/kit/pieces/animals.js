@@ -1,17 +1,20 @@
 import { bar, each, leaf, moved, oval, times, toward } from '../geometry.js';
-import { darker, flat } from '../paint.js';
-import { standing } from './kinds.js';
+import { darker, flat, lighter, line, movedShapes } from '../paint.js';
+import { floating, standing } from './kinds.js';
 
 const EYE = '#2c1c34';
 
 const lionHead = (x, y, eyes) => {
   const tufts = times(11, i => oval(...toward([0, 0], i * 32.7, 24), 10));
-  return [
-    flat('#b85a2a', oval(0, 0, 26), ...tufts),
-    flat('#f7c064', each(oval, '2 1 19 20, -12 -16 6, 16 -16 6')),
-    flat('#fff0d0', each(oval, '-2 11 7 6, 8 11 7 6, 3 15 6 5')),
-    flat(EYE, 'M-2 4L8 4L3 10Z', eyes),
-  ].map(shape => ({ ...shape, d: moved(shape.d, { x, y }) }));
+  return movedShapes(
+    [
+      flat('#b85a2a', oval(0, 0, 26), ...tufts),
+      flat('#f7c064', each(oval, '2 1 19 20, -12 -16 6, 16 -16 6')),
+      flat('#fff0d0', each(oval, '-2 11 7 6, 8 11 7 6, 3 15 6 5')),
+      flat(EYE, 'M-2 4L8 4L3 10Z', eyes),
+    ],
+    { x, y },
+  );
 };
 
 const LION_POSES = {
@@ -93,6 +96,27 @@ export const ANIMALS = {
   ),
 
   sheep: standing(42, sheep, ['stand', 'sleep']),
+
+  ram: standing(42, () => [
+    ...sheep({}),
+    line('#d99a3c', 8, 'M46 -86C40 -108 12 -102 16 -78C19 -64 36 -66 33 -78'),
+  ]),
+
+  eagle: floating(({ colour = '#7a4a36' }) => [
+    flat(
+      colour,
+      'M-4 -6Q-22 -26 -50 -24L-42 -17L-50 -15L-39 -9L-45 -5L-33 -2L-36 3Q-18 2 -6 10Z',
+      'M4 -6Q22 -26 50 -24L42 -17L50 -15L39 -9L45 -5L33 -2L36 3Q18 2 6 10Z',
+    ),
+    flat(darker(colour), oval(0, 3, 8, 14)),
+    flat('#ffc94d', 'M5 -17Q14 -16 12 -9L5 -11Z'),
+    flat(
+      lighter(colour),
+      oval(1, -13, 6.5, 7),
+      'M-4 14L4 14L10 28Q0 32 -10 28Z',
+    ),
+    flat(EYE, oval(3.4, -15, 1.1)),
+  ]),
 
   elephant: standing(56, ({ colour = '#9a9cc4' }) => [
     flat(

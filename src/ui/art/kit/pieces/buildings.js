@@ -1,11 +1,6 @@
-import { box, each, path, polygon, times } from '../geometry.js';
+import { box, doorway, each, path, polygon, times } from '../geometry.js';
 import { darker, flat, lighter, line, shining } from '../paint.js';
 import { standing } from './kinds.js';
-
-const doorway = (x, y, half, height) =>
-  path`M${x - half} ${y}L${x - half} ${y - height + half}Q${x} ${
-    y - height - half
-  } ${x + half} ${y - height + half}L${x + half} ${y}Z`;
 
 const STOREY = 14;
 

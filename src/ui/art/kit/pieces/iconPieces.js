@@ -12,7 +12,7 @@ const solid = (d, colour) => [
 const animal = (icon, usual, shadow) =>
   standing(shadow, ({ colour = usual }) => solid(ICONS[icon], colour));
 
-const plant = (icon, usual) =>
+const stencil = (icon, usual) =>
   standing(0, ({ colour = usual }) => [flat(colour, ICONS[icon])]);
 
 const drifter = (icon, usual) =>
@@ -21,18 +21,19 @@ const drifter = (icon, usual) =>
   );
 
 export const ICON_PIECES = {
-  camel: animal('camel', '#d9a05e', 44),
   deer: animal('deer', '#c9803f', 30),
   fox: animal('fox', '#f0803c', 34),
   rabbit: animal('rabbit', '#f6e8dc', 42),
   flamingo: animal('flamingo', '#ff8fa8', 0),
   swan: animal('swan', '#ffffff', 0),
   jar: animal('amphora', '#cf6f44', 24),
-  wheat: plant('wheat', '#f5c451'),
-  reeds: plant('reed', 'leafDark'),
-  coral: plant('coral', '#ff7a8c'),
-  seaweed: plant('algae', '#35c99a'),
-  deadTree: plant('dead-wood', 'shade'),
+  lyre: stencil('lyre', '#f0b44c'),
+  quill: stencil('quill-ink', '#fff3dc'),
+  wheat: stencil('wheat', '#f5c451'),
+  reeds: stencil('reed', 'leafDark'),
+  coral: stencil('coral', '#ff7a8c'),
+  seaweed: stencil('algae', '#35c99a'),
+  deadTree: stencil('dead-wood', 'shade'),
   dolphin: drifter('dolphin', '#5f8fdc'),
   turtle: drifter('sea-turtle', '#7fdc8c'),
   jellyfish: drifter('jellyfish', '#f5a6e8'),

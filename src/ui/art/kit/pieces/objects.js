@@ -6,9 +6,11 @@ import { glowAt } from './lights.js';
 const FLAME =
   'M0 0C-34 0 -40 -30 -24 -56Q-22 -44 -14 -40C-20 -66 -6 -84 6 -100C6 -76 22 -70 22 -48Q28 -52 29 -62C44 -34 36 0 0 0Z';
 
-const fire = (y, scale) => [
-  shining(flat('#ff7a3c', moved(FLAME, { y, scale }))),
-  shining(flat('#ffe070', moved(FLAME, { y, scale: scale * 0.6, flip: true }))),
+export const fire = (y, scale, x = 0) => [
+  shining(flat('#ff7a3c', moved(FLAME, { x, y, scale }))),
+  shining(
+    flat('#ffe070', moved(FLAME, { x, y, scale: scale * 0.6, flip: true })),
+  ),
 ];
 
 const OFFERINGS = {
@@ -33,13 +35,14 @@ const altar = ({ pose = 'fire' }) => [
   flat('#d8ccd0', bar(-40, -53, 40, -53, 4)),
 ];
 
-// Marks of no real script, for speech that nobody understands.
+// The first three are of no real script, for speech that nobody understands.
 const SCRIPTS = {
   angles: 'M-28 8L-18 -16L-8 8ZM2 -14L16 -14L2 8L16 8M28 -14L28 8',
   curls:
     'M-28 4C-30 -22 -6 -18 -12 -2C-16 10 2 12 4 -4C6 -22 28 -16 20 -2Q18 8 30 6',
   strokes:
     'M-28 -12L-8 -12M-18 -18L-18 10M-28 2L-8 2M6 -14L28 -14L28 8L6 8ZM17 -4L17 -2',
+  shout: 'M-9 -22L-9 2M-9 13L-9 13.5M9 -22L9 2M9 13L9 13.5',
   question: 'M-10 -14C-10 -28 14 -28 12 -13C11 -6 1 -7 1 2M1 13L1 13.5',
 };
 
