@@ -34,6 +34,9 @@ export const openAccount = async ({
     return isSaved;
   };
 
+  // A sync makes safe what a full phone could not store.
+  learner.subscribe(() => hasUnsavedWork.get() && save());
+
   const record = (type, fields) => {
     const outcome = ledger.record(type, fields);
     if (outcome.status === 'applied') {

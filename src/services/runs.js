@@ -16,13 +16,18 @@ export const openRuns = async ({
 }) => {
   let places = (await stored.read()) ?? {};
 
-  const remember = (slot, place) => {
-    places = { ...places, [slot]: place };
-    stored.keep(places);
-  };
-
   const recordOf = place =>
     learner.get().records.get(recordKeys.run(place.runId));
+
+  // A finished run's place goes only with the next write. Were it to go before
+  // the finish is stored, a kill between the two would lose the whole run.
+  const remember = (slot, place) => {
+    const unfinished = Object.entries(places).filter(
+      ([, other]) => !recordOf(other)?.finishedOn,
+    );
+    places = { ...Object.fromEntries(unfinished), [slot]: place };
+    stored.keep(places);
+  };
 
   const isUnderWay = slot => {
     const place = places[slot];
@@ -77,14 +82,12 @@ export const openRuns = async ({
       answer: ({ lessonId, stepIndex }, correct) =>
         play('answer', { lessonId, stepIndex, correct }),
 
-      finish: () => {
-        remember(slot, undefined);
-        return slot === QUIZ
+      finish: () =>
+        slot === QUIZ
           ? play('quizDone', {
               artworkId: offerArtwork(catalog, learner.get(), runId)?.sceneId,
             })
-          : play('lessonDone', { lessonId: slot });
-      },
+          : play('lessonDone', { lessonId: slot }),
     };
   };
 

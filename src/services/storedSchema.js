@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { BOOKS } from '../../rules/books.js';
+import { DAY } from '../../rules/dates.js';
 import { LANGUAGE_CODES } from '../../rules/languages.js';
 
 // Everything that the phone stores. Changing a shape here needs a migration.
@@ -6,9 +8,14 @@ import { LANGUAGE_CODES } from '../../rules/languages.js';
 
 const { array, looseObject: object, number, record, string } = z;
 
+const CENTURY = 36_525 * DAY;
+
 const date = z.iso.date();
 const language = z.enum(LANGUAGE_CODES);
 const span = object({ first: date, last: date });
+const ref = string().regex(
+  new RegExp(`^(${BOOKS.join('|')})(\\.[1-9]\\d{0,2}){2}$`),
+);
 
 const user = object({
   id: string(),
@@ -43,11 +50,11 @@ const RECORDS = {
 };
 
 const isWhole = ([key, value]) =>
-  (RECORDS[key.split(':')[0]] ?? z.any()).safeParse(value).success;
+  (RECORDS[key.split(':')[0]] ?? object({})).safeParse(value).success;
 
 export const DEVICE_VALUES = {
   language,
-  clockOffset: number(),
+  clockOffset: number().min(-CENTURY).max(CENTURY),
   session: object({ token: string(), issuedAt: number(), user }),
   tokensToRevoke: array(string()),
 };
@@ -71,6 +78,9 @@ export const ACCOUNT_VALUES = {
       Object.entries(records).every(isWhole),
     ),
   }),
+  // In KJV numbering, so that it holds in every translation.
+  readerPlace: ref,
+  readerTextSize: z.enum(['small', 'medium', 'large', 'largest']),
   // The unfinished run of each lesson, and of the quiz.
   runs: record(
     string(),

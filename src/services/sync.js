@@ -18,6 +18,7 @@ export const createSync = ({ ledger, send, onRefusal }) => {
   let rejections = 0;
   let failures = 0;
   let stopped = false;
+  let isWaking = false;
   let timer = null;
   let running = Promise.resolve();
   let queued = null;
@@ -48,6 +49,8 @@ export const createSync = ({ ledger, send, onRefusal }) => {
       if (!isRejected || ++rejections < REJECTIONS_BEFORE_HALVING) {
         throw error;
       }
+      // A server that fails an empty sync too is down, and no event is to blame.
+      await send({ events: [] });
       narrowDown(events);
     }
   };
@@ -55,6 +58,11 @@ export const createSync = ({ ledger, send, onRefusal }) => {
   const drain = async () => {
     clearTimeout(timer);
     timer = null;
+    // Only between rounds: a reply is judged by what was aside when it was sent.
+    if (isWaking) {
+      isWaking = false;
+      outbox.recallAside();
+    }
     try {
       do {
         await sendHead();
@@ -93,7 +101,7 @@ export const createSync = ({ ledger, send, onRefusal }) => {
     /** For start-up, reconnect and foreground: try everything, now. */
     wake: () => {
       failures = 0;
-      outbox.recallAside();
+      isWaking = true;
       return run();
     },
 
