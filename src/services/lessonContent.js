@@ -1,6 +1,7 @@
 import { BOOKS, parseRef } from '../../rules/books.js';
 import { BOOK_SCENE } from '../../rules/catalog.js';
-import { contentPaths } from './library';
+// With its extension, so that Node can load this file for tests and benchmarks.
+import { contentPaths } from './library.js';
 
 const PRAYERS = 'prayers';
 
