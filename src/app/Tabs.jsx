@@ -15,6 +15,10 @@ const TABS = {
     icon: 'map',
     screen: () => require('../screens/journey/JourneyScreen').default,
   },
+  bible: {
+    icon: 'book-open-page-variant',
+    screen: () => require('../screens/reader/ReaderScreen').default,
+  },
   me: {
     icon: 'trophy',
     screen: () => require('../screens/profile/MeScreen').default,
