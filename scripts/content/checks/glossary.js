@@ -1,4 +1,5 @@
 import { isCapitalised } from '../exercises/writingSystems.js';
+import { formsOf } from '../glossary.js';
 
 /** The whole text of each lesson and hero, by a key such as `lessons.gen-ark`. */
 const storiesOf = strings => {
@@ -25,7 +26,7 @@ export const glossaryFaults = ({ own, english, language }) => {
   return [...storiesOf(own)].flatMap(([key, text]) =>
     names
       .filter(([name]) => new RegExp(`\\b${name}\\b`).test(originals.get(key)))
-      .filter(([, form]) => !uses(text, form))
+      .filter(([, entry]) => !formsOf(entry).some(form => uses(text, form)))
       .map(([name, form]) => ({
         kind: 'glossary',
         key,

@@ -1,3 +1,4 @@
+import { formsOf } from '../glossary.js';
 import { isCapitalised, writingSystem } from './writingSystems.js';
 
 const lowerCased = words => new Set(words.map(word => word.toLowerCase()));
@@ -22,13 +23,15 @@ export const createLexicon = (language, { wordLists, glossary = {} }) => {
     ...wordLists.names,
     ...Object.keys(glossary)
       .filter(isCapitalised)
-      .map(name => glossary[name]),
+      .flatMap(name => formsOf(glossary[name])),
   ];
   const system = writingSystem(language, {
     ...wordLists,
     terms: [
       ...names.filter(name => name.length > 1),
-      ...Object.values(glossary).filter(term => term.length > 1),
+      ...Object.values(glossary)
+        .flatMap(formsOf)
+        .filter(term => term.length > 1),
       ...wordLists.keepWhole,
     ],
   });

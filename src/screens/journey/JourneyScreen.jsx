@@ -67,7 +67,7 @@ const JourneyScreen = ({ navigation }) => {
         offset: height * index,
         index,
       })}
-      initialScrollIndex={Math.max(0, place - 1)}
+      opensAt={Math.max(0, place - 1)}
       initialNumToRender={Math.ceil(screen.height / height)}
       rowsStyle={styles.rows}
     />

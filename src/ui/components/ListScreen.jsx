@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { layout } from '../stylesheets/layout';
 import { useFootRoom } from '../useFootRoom';
@@ -12,14 +13,19 @@ const ListScreen = ({
   onBack,
   footer,
   rowsStyle,
+  opensAt,
   ...list
 }) => {
   const room = useFootRoom();
+  // While it has an initial index, a list scrolled back to its very top draws nothing.
+  const [initialIndex, setInitialIndex] = useState(opensAt);
   return (
     <Frame>
       <Header title={title} subtitle={subtitle} onBack={onBack} />
       <FlatList
         tabIndex={0}
+        initialScrollIndex={initialIndex}
+        onScroll={() => setInitialIndex(undefined)}
         windowSize={3}
         maxToRenderPerBatch={2}
         contentContainerStyle={[
