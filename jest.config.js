@@ -48,6 +48,7 @@ export default {
         'expo',
         '@expo',
         '@dicebear',
+        'uuid',
       ]),
     },
   ],
