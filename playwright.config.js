@@ -3,7 +3,6 @@ import { launchOptions, PHONES } from './__tests__/browser/support/chromium.js';
 
 export default defineConfig({
   testDir: '__tests__/browser',
-  testMatch: '*.spec.js',
   outputDir: 'build/browser-results',
   globalSetup: './__tests__/browser/support/build.js',
   fullyParallel: true,
@@ -13,6 +12,15 @@ export default defineConfig({
   // Only a failing test waits this long, so they allow for a busy machine.
   timeout: 180_000,
   expect: { timeout: 20_000 },
+  projects: [
+    { name: 'build', testMatch: 'withoutBibles.setup.js' },
+    { name: 'app', testMatch: '*.spec.js', testIgnore: 'languages.spec.js' },
+    {
+      name: 'languages',
+      testMatch: 'languages.spec.js',
+      dependencies: ['build'],
+    },
+  ],
   use: {
     launchOptions,
     viewport: PHONES.small,

@@ -2,6 +2,13 @@ import { isQuestion } from '../../../rules/catalog.js';
 
 const sorted = words => [...words].sort().join('\n');
 
+// Runs in the page.
+const untilEnabled = async control => {
+  while (control.isConnected && control.disabled) {
+    await new Promise(requestAnimationFrame);
+  }
+};
+
 /** Plays the steps that `stepsOf` of the built content gives. */
 export const stepPlayerOf = (page, t, { named, button }) => {
   const bank = named('group', t('lesson.wordBank'));
@@ -72,6 +79,8 @@ export const stepPlayerOf = (page, t, { named, button }) => {
   const proceed = async (within = page) => {
     const control = named('button', t('common.continue'), within);
     const pressed = await control.elementHandle();
+    // Playwright's own wait backs off, and would double the length of a lesson.
+    await pressed.evaluate(untilEnabled);
     await pressed.click();
     await pressed.waitForElementState('hidden');
   };
