@@ -65,6 +65,15 @@ test.describe('a free learner', () => {
   });
 });
 
+test('a book far down the list shows its first chapters', async ({
+  reader,
+}) => {
+  await reader.goTo('Isaiah 9');
+  await reader.passage('Isaiah 9').click();
+  await reader.named('button', 'Isaiah').click();
+  await expect(reader.named('button', 'Isaiah 1')).toBeInViewport();
+});
+
 test('pages turn across books', async ({ reader }) => {
   await reader.goTo('Matthew');
   await reader.button('reader.previous').click();
