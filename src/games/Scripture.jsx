@@ -12,8 +12,7 @@ import { colors, space } from '../ui/stylesheets/theme';
 
 /** A verse with its source. Read aloud, it follows `lead`, which is our own text. */
 const Scripture = ({ verse, lead }) => {
-  const wording = useWording();
-  const { t } = wording;
+  const { t, source } = useWording();
   const { isReading, lacksVoice, toggle } = useReadAloud();
   const { edition, text } = verse;
   const note = useEditionNote(edition);
@@ -27,10 +26,7 @@ const Scripture = ({ verse, lead }) => {
       <VersePaper
         text={text}
         language={edition.language}
-        source={t('references.source', {
-          reference: wording.verse(verse),
-          edition: edition.id,
-        })}
+        source={source(verse)}
         action={
           <IconButton
             icon={isReading ? 'stop-circle' : 'volume-high'}

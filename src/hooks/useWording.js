@@ -18,6 +18,14 @@ export const useWording = () => {
         { book: cited(place.book), chapter: place.chapter },
       );
 
+    const verse = place =>
+      t(place.lastVerse ? 'references.verses' : 'references.verse', {
+        book: cited(place.book),
+        chapter: place.chapter,
+        verse: place.verse,
+        lastVerse: place.lastVerse,
+      });
+
     return {
       t,
       number: value => t('common.number', { value }),
@@ -39,12 +47,13 @@ export const useWording = () => {
 
       chapter,
 
-      verse: place =>
-        t(place.lastVerse ? 'references.verses' : 'references.verse', {
-          book: cited(place.book),
-          chapter: place.chapter,
-          verse: place.verse,
-          lastVerse: place.lastVerse,
+      verse,
+
+      /** A verse's reference with its edition. */
+      source: place =>
+        t('references.source', {
+          reference: verse(place),
+          edition: place.edition.id,
         }),
 
       passage: ({ from, to }) => {

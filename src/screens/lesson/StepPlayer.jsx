@@ -1,17 +1,15 @@
-import { useCallback, useRef, useState } from 'react';
+import { startTransition, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { questionId } from '../../../rules/records.js';
 import { stepType } from '../../games/registry';
 import { haptics } from '../../services/haptics';
-import Button from '../../ui/components/Button';
 import Footer from '../../ui/components/Footer';
 import Hint from '../../ui/components/Hint';
 import Scroll from '../../ui/components/Scroll';
 import { colors } from '../../ui/stylesheets/theme';
 import NoHeartsGate from '../hearts/NoHeartsGate';
+import AnswerBar from './AnswerBar';
 import ContinueButton from './ContinueButton';
-import Feedback from './Feedback';
-import VerseButton from './VerseButton';
 
 /** One showing of one step: the answer being built, and then its marking. */
 const StepPlayer = ({ run, step, seed, onDone }) => {
@@ -22,26 +20,30 @@ const StepPlayer = ({ run, step, seed, onDone }) => {
     run.tally().missed.includes(questionId(step)),
   );
   const [value, setValue] = useState();
-  const [verdict, setVerdict] = useState(null);
+  const [isMarked, setMarked] = useState(false);
   // A ref, since a double tap can land before the next render.
-  const isMarked = useRef(false);
+  const verdict = useRef(null);
 
   const change = useCallback(next => {
-    if (!isMarked.current) {
+    if (!verdict.current) {
       haptics.pick();
       setValue(next);
     }
   }, []);
 
-  const check = () => {
-    if (isMarked.current) {
-      return;
+  const mark = () => {
+    if (!verdict.current) {
+      const isRight = marking.isRight(content, value);
+      verdict.current = {
+        tone: isRight ? 'right' : 'wrong',
+        xp: run.answer(step, isRight).xp,
+        solution: marking.solution(content),
+      };
+      (isRight ? haptics.success : haptics.failure)();
+      // The verdict is drawn first, and the step's own marks straight after.
+      startTransition(() => setMarked(true));
     }
-    isMarked.current = true;
-    const isRight = marking.isRight(content, value);
-    const { xp } = run.answer(step, isRight);
-    setVerdict({ isRight, xp, solution: marking.solution(content) });
-    (isRight ? haptics.success : haptics.failure)();
+    return verdict.current;
   };
 
   return (
@@ -55,28 +57,22 @@ const StepPlayer = ({ run, step, seed, onDone }) => {
           seed={seed}
           value={value}
           onChange={change}
-          isMarked={Boolean(verdict)}
+          isMarked={isMarked}
         />
       </Scroll>
-      {verdict ? (
-        <Feedback {...verdict} content={content} onContinue={onDone} />
+      {marking ? (
+        <AnswerBar
+          content={content}
+          isReady={marking.isReady(content, value)}
+          mark={mark}
+          onContinue={onDone}
+        />
       ) : (
         <Footer>
-          {marking ? (
-            <>
-              <VerseButton content={content} />
-              <Button
-                label={t('lesson.check')}
-                disabled={!marking.isReady(content, value)}
-                onPress={check}
-              />
-            </>
-          ) : (
-            <ContinueButton onPress={onDone} />
-          )}
-          <NoHeartsGate />
+          <ContinueButton onPress={onDone} />
         </Footer>
       )}
+      <NoHeartsGate />
     </>
   );
 };

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-import { View } from 'react-native';
 import { chapterCount, span } from '../../../rules/scripture.js';
 import { useWording } from '../../hooks/useWording';
 import Pending from '../../ui/components/Pending';
@@ -10,14 +8,8 @@ import { useBook } from './useBook';
 const ChapterGrid = ({ book, current, onPick }) => {
   const wording = useWording();
   const { value: text, ...loading } = useBook(book);
-  // One short frame first, so the sheet forgets how far the books were scrolled.
-  const [hasShrunk, setShrunk] = useState(false);
-  if (!text || !hasShrunk) {
-    return (
-      <View onLayout={() => setShrunk(true)}>
-        <Pending {...loading} />
-      </View>
-    );
+  if (!text) {
+    return <Pending {...loading} />;
   }
   const cells = span(1, chapterCount(text)).map(chapter => ({
     value: chapter,

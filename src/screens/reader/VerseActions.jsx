@@ -35,7 +35,7 @@ const VerseActions = ({ verse, edition, onClose }) => {
   const { ref, share, busy, error } = useShareCard();
   const passage = { text: verse.text, language: edition.language };
   const reference = wording.verse(verse);
-  const source = t('references.source', { reference, edition: edition.id });
+  const source = wording.source({ ...verse, edition });
   useAnnouncement(reference);
 
   return (

@@ -50,7 +50,8 @@ const Sheet = ({ title, onClose, footer, children }) => {
               onPress={onClose}
             />
           </View>
-          <Scroll style={styles.body} contentStyle={styles.content}>
+          {/* A new title is a new page, which starts at its top. */}
+          <Scroll key={title} style={styles.body} contentStyle={styles.content}>
             {children}
           </Scroll>
           <Footer>{footer}</Footer>
