@@ -3,14 +3,14 @@ import { useEffect, useState } from 'react';
 const DOUBLE_TAP = 300;
 
 /**
- * True just after a button appears, or takes on a new `purpose`, under the finger.
- * It is held that long, so that the second half of a double tap does not press it.
+ * True just after being shown. A button that appears under the finger is held that
+ * long, so that the second half of a double tap does not press it.
  */
-export const useHeld = (purpose = true) => {
-  const [released, setReleased] = useState(null);
+export const useHeld = () => {
+  const [isHeld, setHeld] = useState(true);
   useEffect(() => {
-    const timer = setTimeout(setReleased, DOUBLE_TAP, purpose);
+    const timer = setTimeout(setHeld, DOUBLE_TAP, false);
     return () => clearTimeout(timer);
-  }, [purpose]);
-  return released !== purpose;
+  }, []);
+  return isHeld;
 };

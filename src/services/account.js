@@ -62,6 +62,7 @@ export const openAccount = async ({
       stored: stored.runs,
       learner,
       record,
+      preview: ledger.preview,
       clock,
       newId,
     }),

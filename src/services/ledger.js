@@ -12,25 +12,33 @@ export const openLedger = async ({ catalog, stored, clock, user, newId }) => {
   const learner = createObservable(project(catalog, snapshot, outbox.events()));
   const hasServerProgress = createObservable(Boolean(saved));
 
+  const attempt = (type, fields) => {
+    const parsed = parseEvent({
+      ...fields,
+      id: newId(),
+      type,
+      at: new Date(clock.now()).toISOString(),
+      utcOffset: clock.utcOffset(),
+    });
+    const { event } = parsed;
+    return {
+      event,
+      outcome: event ? applyEvent(catalog, learner.get(), event) : parsed,
+    };
+  };
+
   return {
     learner,
     hasServerProgress,
     outbox,
     revision: () => snapshot.revision,
 
+    /** What `record` would give now, with nothing changed. */
+    preview: (type, fields) => attempt(type, fields).outcome,
+
     /** Applies something the learner did, at once, and queues it. */
     record: (type, fields) => {
-      const parsed = parseEvent({
-        ...fields,
-        id: newId(),
-        type,
-        at: new Date(clock.now()).toISOString(),
-        utcOffset: clock.utcOffset(),
-      });
-      const { event } = parsed;
-      const outcome = event
-        ? applyEvent(catalog, learner.get(), event)
-        : parsed;
+      const { event, outcome } = attempt(type, fields);
       if (outcome.status === 'applied') {
         outbox.add(event);
         learner.set(advance(learner.get(), outcome));

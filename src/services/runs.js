@@ -11,6 +11,7 @@ export const openRuns = async ({
   stored,
   learner,
   record,
+  preview,
   clock,
   newId,
 }) => {
@@ -78,6 +79,10 @@ export const openRuns = async ({
         cursor = Math.max(cursor, steps.indexOf(step) + 1);
         remember(slot, { ...place, cursor });
       },
+
+      /** The XP that a right answer would earn now. */
+      worthOf: ({ lessonId, stepIndex }) =>
+        preview('answer', { runId, lessonId, stepIndex, correct: true }).xp,
 
       answer: ({ lessonId, stepIndex }, correct) =>
         play('answer', { lessonId, stepIndex, correct }),

@@ -1,47 +1,68 @@
-import { useState } from 'react';
+import { Activity, memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useHeld } from '../../hooks/useHeld';
 import Button from '../../ui/components/Button';
 import Footer from '../../ui/components/Footer';
 import { colors, radius } from '../../ui/stylesheets/theme';
+import ContinueButton from './ContinueButton';
 import Correction from './Correction';
 import Verdict from './Verdict';
 import VerseButton from './VerseButton';
 
-/**
- * A question's foot: Check, and then the verdict with Continue. `mark` gives the
- * verdict. It is kept here, and the button stays the same one, so that marking an
- * answer changes as little of the screen as it can.
- */
-const AnswerBar = ({ content, isReady, mark, onContinue }) => {
+const Asking = memo(({ content, isReady, onCheck }) => {
   const { t } = useTranslation();
-  const [verdict, setVerdict] = useState(null);
-  const isHeld = useHeld(verdict);
-  const tone = verdict?.tone;
-
   return (
-    <View style={[styles.bar, styles[tone]]}>
-      {verdict && <Verdict {...verdict} />}
-      {tone === 'wrong' && (
+    <Footer>
+      <VerseButton content={content} />
+      <Button label={t('lesson.check')} disabled={!isReady} onPress={onCheck} />
+    </Footer>
+  );
+});
+
+const Feedback = memo(({ verdict, content, onContinue }) => {
+  const tone = verdict.isRight ? 'right' : 'wrong';
+  return (
+    <View style={[styles.feedback, styles[tone]]}>
+      <Verdict {...verdict} tone={tone} />
+      {!verdict.isRight && (
         <Correction solution={verdict.solution} content={content} />
       )}
       <Footer>
-        {!verdict && <VerseButton content={content} />}
-        <Button
-          tone={tone}
-          label={t(verdict ? 'common.continue' : 'lesson.check')}
-          disabled={!isReady}
-          held={isHeld}
-          onPress={verdict ? onContinue : () => setVerdict(mark())}
-        />
+        <ContinueButton tone={tone} onPress={onContinue} />
       </Footer>
     </View>
+  );
+});
+
+/**
+ * A question's foot: Check, and then the feedback. The feedback for the answer as
+ * it stands is rendered ahead, hidden, so that Check has only to reveal it.
+ */
+const AnswerBar = ({ onCheck, ...feedback }) => {
+  const [isChecked, setChecked] = useState(false);
+  const check = useCallback(() => {
+    setChecked(true);
+    onCheck();
+  }, [onCheck]);
+
+  return (
+    <>
+      <Activity mode={isChecked ? 'hidden' : 'visible'}>
+        <Asking
+          content={feedback.content}
+          isReady={Boolean(feedback.verdict)}
+          onCheck={check}
+        />
+      </Activity>
+      <Activity mode={isChecked ? 'visible' : 'hidden'}>
+        {feedback.verdict && <Feedback {...feedback} />}
+      </Activity>
+    </>
   );
 };
 
 const styles = StyleSheet.create({
-  bar: {
+  feedback: {
     maxHeight: '55%',
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,

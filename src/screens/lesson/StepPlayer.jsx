@@ -1,4 +1,4 @@
-import { startTransition, useCallback, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { questionId } from '../../../rules/records.js';
 import { stepType } from '../../games/registry';
@@ -7,6 +7,7 @@ import Footer from '../../ui/components/Footer';
 import Hint from '../../ui/components/Hint';
 import Scroll from '../../ui/components/Scroll';
 import { colors } from '../../ui/stylesheets/theme';
+import { afterFrame } from '../../utils/afterFrame';
 import NoHeartsGate from '../hearts/NoHeartsGate';
 import AnswerBar from './AnswerBar';
 import ContinueButton from './ContinueButton';
@@ -21,29 +22,27 @@ const StepPlayer = ({ run, step, seed, onDone }) => {
   );
   const [value, setValue] = useState();
   const [isMarked, setMarked] = useState(false);
+  const [xp, setXp] = useState(() => marking && run.worthOf(step));
   // A ref, since a double tap can land before the next render.
-  const verdict = useRef(null);
+  const recording = useRef(null);
+
+  const isReady = marking?.isReady(content, value);
+  const isRight = isReady && marking.isRight(content, value);
 
   const change = useCallback(next => {
-    if (!verdict.current) {
+    if (!recording.current) {
       haptics.pick();
       setValue(next);
     }
   }, []);
 
-  const mark = () => {
-    if (!verdict.current) {
-      const isRight = marking.isRight(content, value);
-      verdict.current = {
-        tone: isRight ? 'right' : 'wrong',
-        xp: run.answer(step, isRight).xp,
-        solution: marking.solution(content),
-      };
+  // The verdict gets the first frame to itself. Nothing moves on before the rest.
+  const check = () => {
+    recording.current ??= afterFrame().then(() => {
       (isRight ? haptics.success : haptics.failure)();
-      // The verdict is drawn first, and the step's own marks straight after.
-      startTransition(() => setMarked(true));
-    }
-    return verdict.current;
+      setXp(run.answer(step, isRight).xp);
+      setMarked(true);
+    });
   };
 
   return (
@@ -63,9 +62,11 @@ const StepPlayer = ({ run, step, seed, onDone }) => {
       {marking ? (
         <AnswerBar
           content={content}
-          isReady={marking.isReady(content, value)}
-          mark={mark}
-          onContinue={onDone}
+          verdict={
+            isReady && { isRight, xp, solution: marking.solution(content) }
+          }
+          onCheck={check}
+          onContinue={() => recording.current.then(onDone)}
         />
       ) : (
         <Footer>

@@ -3,7 +3,7 @@ import { useWording } from '../../hooks/useWording';
 import Icon from '../../ui/components/Icon';
 import Type from '../../ui/components/Type';
 import { layout } from '../../ui/stylesheets/layout';
-import { colors, space } from '../../ui/stylesheets/theme';
+import { colors, space, TOUCH } from '../../ui/stylesheets/theme';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 
 const ICONS = { right: 'check-circle', wrong: 'close-circle' };
@@ -34,7 +34,8 @@ const Verdict = ({ tone, xp, solution }) => {
 };
 
 const styles = StyleSheet.create({
-  verdict: { paddingTop: space.lg, paddingBottom: space.xs },
+  // As tall as the button that it replaces, so that nothing above it moves.
+  verdict: { minHeight: TOUCH + space.sm, paddingTop: space.sm },
 });
 
 export default Verdict;

@@ -7,7 +7,7 @@ import Type from './Type';
 const TEXT_COLORS = { primary: colors.ink, gold: colors.ink };
 
 /**
- * A pill. `held` ignores touches for a moment, but keeps its look and its focus;
+ * A pill. `held` ignores presses for a moment without looking any different;
  * `busy` shows that the press is being worked on.
  */
 const Button = ({
@@ -25,14 +25,13 @@ const Button = ({
   return (
     <Touch
       label={label}
-      disabled={Boolean(disabled || busy)}
+      disabled={Boolean(disabled || held || busy)}
       aria-busy={busy}
       style={[
         styles.pill,
         styles[tone],
         compact && styles.compact,
         disabled && styles.disabled,
-        held && styles.held,
         style,
       ]}
       {...rest}
@@ -65,7 +64,6 @@ const styles = StyleSheet.create({
   right: { backgroundColor: colors.right },
   wrong: { backgroundColor: colors.wrong },
   quiet: { minHeight: TOUCH },
-  held: { pointerEvents: 'none' },
   disabled: { backgroundColor: colors.frostStrong, opacity: 0.6 },
 });
 
