@@ -126,6 +126,14 @@ test('a hero earned without Premium waits, and a purchase frames them in gold', 
   await expect(visitor.text('hero.status.earned')).toBeVisible();
 });
 
+test('a hero’s passage opens in the reader', async ({ learner }) => {
+  await learner.openFromMe('hero.title');
+  await heroTile(learner, 'noah', 'locked').click();
+  await learner.named('button', 'Genesis 6–9').click();
+  await expect(learner.row('5')).toBeInViewport();
+  await expect(learner.button('reader.listen')).toBeVisible();
+});
+
 test('a badge shows on the finish screen, then in the list, and can be shared', async ({
   page,
   learner,

@@ -2,11 +2,8 @@ import { useWording } from '../hooks/useWording';
 
 /** Says whose wording an order or fill step asks for: the verse's or the story's. */
 export const useSourceNote = ({ verse, exerciseEdition }) => {
-  const wording = useWording();
+  const { t, source } = useWording();
   return exerciseEdition
-    ? wording.t('lesson.asTheVerse', {
-        reference: wording.verse(verse),
-        edition: exerciseEdition.id,
-      })
-    : wording.t('lesson.asTheStory');
+    ? source(verse, 'lesson.asTheVerse')
+    : t('lesson.asTheStory');
 };

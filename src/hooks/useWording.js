@@ -2,6 +2,9 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { parseRef } from '../../rules/books.js';
 
+// English readers know their Bibles by initials; others by name.
+const citedName = ({ id, name, language }) => (language === 'en' ? id : name);
+
 /** `t`, with the numbers, dates, references and errors of the language shown. */
 export const useWording = () => {
   const { t, i18n } = useTranslation();
@@ -49,11 +52,11 @@ export const useWording = () => {
 
       verse,
 
-      /** A verse's reference with its edition. */
-      source: place =>
-        t('references.source', {
+      /** A verse's reference with its edition, alone or in the sentence of `key`. */
+      source: (place, key = 'references.source') =>
+        t(key, {
           reference: verse(place),
-          edition: place.edition.id,
+          edition: citedName(place.edition),
         }),
 
       passage: ({ from, to }) => {

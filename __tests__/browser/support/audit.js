@@ -16,11 +16,14 @@ const layoutFaults = async () => {
     [...document.querySelectorAll('[role=dialog]')].pop() ?? document.body;
   const ancestry = element =>
     element ? [element, ...ancestry(element.parentElement)] : [];
-  const isCoveredScreen = element =>
-    element.ariaHidden === 'true' && element.offsetHeight >= window.innerHeight;
+  // A covered screen, or a card that is drawn beside the screen to be shared.
+  const isPutAway = element =>
+    element.ariaHidden === 'true' &&
+    (element.offsetHeight >= window.innerHeight ||
+      element.getBoundingClientRect().right < -window.innerWidth);
   const isShown = element =>
     element.checkVisibility({ visibilityProperty: true }) &&
-    !ancestry(element).some(isCoveredScreen);
+    !ancestry(element).some(isPutAway);
 
   for (const control of [...front.querySelectorAll(CONTROLS)].filter(isShown)) {
     const name = control.ariaLabel || control.textContent;

@@ -61,7 +61,7 @@ const visitorsOf = (learner, look) => ({
   },
 });
 
-/** What Today and the journey lead to, after a free learner's first lesson. */
+/** What Today, the journey and the reader lead to, after a free learner's first lesson. */
 export const tourToday = async (learner, look) => {
   const { t, row } = learner;
   const { sheet, screen } = visitorsOf(learner, look);
@@ -79,6 +79,15 @@ export const tourToday = async (learner, look) => {
   const progress = t('journey.lessonsDone', { done: 1, total });
   const stop = learner.button('journey.book.open', { book, progress });
   await screen('book', stop, book);
+
+  await learner.tab('bible').click();
+  await learner.row('2').click();
+  await learner.button('reader.listen').waitFor();
+  await look('reader');
+  await learner.button('reader.deselect').click();
+  await sheet('go-to', learner.button('reader.goTo.title'));
+  const passage = t('references.chapter', { book, chapter: 1 });
+  await sheet('books', learner.button('reader.choosePassage', { passage }));
 };
 
 /** What Me leads to, for a free learner. */

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { heroProgress } from '../../../rules/heroes.js';
 import { lessonPath } from '../../../rules/offers.js';
 import { useLearner } from '../../hooks/useLearner';
@@ -6,12 +6,11 @@ import { useServices } from '../../hooks/useServices';
 import { useWording } from '../../hooks/useWording';
 import Button from '../../ui/components/Button';
 import Card from '../../ui/components/Card';
-import Hint from '../../ui/components/Hint';
 import Meter from '../../ui/components/Meter';
 import Screen from '../../ui/components/Screen';
 import Type from '../../ui/components/Type';
 import { layout } from '../../ui/stylesheets/layout';
-import { colors } from '../../ui/stylesheets/theme';
+import { colors, space } from '../../ui/stylesheets/theme';
 import LessonRow from '../journey/LessonRow';
 import HeroPortrait from './HeroPortrait';
 
@@ -26,6 +25,7 @@ const HeroScreen = ({ navigation, route }) => {
   const path = lessonPath(catalog, learner, hero.book).filter(({ lesson }) =>
     hero.lessons.includes(lesson.id),
   );
+  const passages = new Map(hero.passages.map(one => [passage(one), one.from]));
 
   return (
     <Screen title={t(`heroes.${hero.id}.name`)} onBack={navigation.goBack}>
@@ -52,10 +52,20 @@ const HeroScreen = ({ navigation, route }) => {
         )}
       </Card>
       <Type>{t(`heroes.${hero.id}.story`)}</Type>
-      <Hint
-        icon="book-open-variant"
-        message={[...new Set(hero.passages.map(passage))].join(' · ')}
-      />
+      <View style={styles.passages}>
+        {[...passages].map(([label, ref]) => (
+          <Button
+            key={label}
+            tone="frosted"
+            compact
+            icon="book-open-variant"
+            label={label}
+            onPress={() =>
+              navigation.popTo('Tabs', { screen: 'bible', params: { ref } })
+            }
+          />
+        ))}
+      </View>
       <Type variant="heading" role="heading">
         {t('hero.lessons')}
       </Type>
@@ -65,5 +75,9 @@ const HeroScreen = ({ navigation, route }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  passages: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+});
 
 export default HeroScreen;

@@ -14,6 +14,17 @@ const ICONS = {
   locked: { name: 'lock' },
 };
 
+// Faint landmarks beside the road, taken in turn.
+const LANDMARKS = {
+  law: ['palm-tree', 'pyramid', 'campfire', 'tent', 'image-filter-hdr'],
+  history: ['castle', 'barley', 'crown', 'shield-sword'],
+  wisdom: ['weather-windy', 'sheep', 'tree', 'weather-sunset', 'flower-tulip'],
+  prophets: ['bugle', 'sprout', 'script-text', 'waves', 'fruit-grapes'],
+  gospels: ['star-four-points', 'sail-boat', 'fish', 'fruit-grapes', 'fire'],
+  letters: ['feather', 'pillar', 'anchor', 'oil-lamp', 'script-text'],
+  revelation: ['white-balance-sunny'],
+};
+
 const PORTRAITS_SHOWN = 3;
 
 /** The heroes to show: the first still to be earned, filled up with earned ones. */
@@ -24,7 +35,7 @@ const featured = heroes => {
 };
 
 /** A book on the map, with its name and heroes on the side that has room. */
-const BookStop = ({ stop, heroes, road, onPress }) => {
+const BookStop = ({ stop, place, heroes, road, onPress }) => {
   const { t } = useTranslation();
   const { book, section, beginsSection, status, done, total } = stop;
   const { width, height, x } = road;
@@ -32,11 +43,21 @@ const BookStop = ({ stop, heroes, road, onPress }) => {
   const progress = t('journey.lessonsDone', { done, total });
   const isLeft = x < width / 2;
   const edge = (isLeft ? x : width - x) - STOP_RADIUS;
+  const landmarks = LANDMARKS[section];
   const aligned = isLeft ? styles.start : styles.end;
 
   return (
     <View style={{ height }}>
       <Road {...road} status={status} />
+      <View
+        style={[styles.landmark, isLeft ? styles.farRight : styles.farLeft]}
+      >
+        <Icon
+          name={landmarks[place % landmarks.length]}
+          size={64}
+          color={colors.frost}
+        />
+      </View>
       <Touch
         label={t(`journey.book.${status}`, { book: name, progress })}
         onPress={onPress}
@@ -86,6 +107,9 @@ const styles = StyleSheet.create({
   right: { flexDirection: 'row-reverse' },
   start: { alignItems: 'flex-start', textAlign: 'left' },
   end: { alignItems: 'flex-end', textAlign: 'right' },
+  landmark: { position: 'absolute', top: 0 },
+  farLeft: { left: space.lg },
+  farRight: { right: space.lg },
   mark: { width: 2 * STOP_RADIUS },
 });
 

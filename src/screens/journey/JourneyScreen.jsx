@@ -30,6 +30,7 @@ const JourneyScreen = ({ navigation }) => {
   const renderStop = ({ item: stop, index }) => (
     <BookStop
       stop={stop}
+      place={index}
       heroes={catalog.heroes
         .filter(hero => hero.book === stop.book)
         .map(hero => heroProgress(hero, learner, time))}
