@@ -1,4 +1,4 @@
-import 'intl-pluralrules';
+import './src/app/setUp';
 import { registerRootComponent } from 'expo';
 import App from './src/app/App';
 

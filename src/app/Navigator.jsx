@@ -1,14 +1,10 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useContext } from 'react';
-import { enableScreens } from 'react-native-screens';
 import { useAccount } from '../hooks/useServices';
 import { CalmMotion } from '../ui/appearance';
 import { layout } from '../ui/stylesheets/layout';
 import { colors } from '../ui/stylesheets/theme';
-
-// Off by default in a browser, where a keyboard could then reach a hidden tab.
-enableScreens();
 
 const Stack = createStackNavigator();
 
