@@ -5,7 +5,7 @@ export const BOOK_SCENE = 'default';
 
 export const isQuestion = step => step.type !== 'verse';
 
-const describeLesson = lesson => {
+const describeLesson = (lesson, repeatedScenes) => {
   const indexed = lesson.steps.map((step, stepIndex) => ({
     ...step,
     lessonId: lesson.id,
@@ -20,6 +20,9 @@ const describeLesson = lesson => {
     ...lesson,
     steps,
     cards: steps.filter(step => !isQuestion(step)),
+    artworks: steps.filter(
+      step => !isQuestion(step) && !repeatedScenes.has(step.sceneId),
+    ),
     questions: steps.filter(isQuestion),
   };
 };
@@ -27,14 +30,18 @@ const describeLesson = lesson => {
 /**
  * Indexes lessons (`{id, book, steps: [{type, ref}]}`, in Bible order), heroes and
  * badge families.
- * Each step learns its place and the card whose verse it is about.
+ * Each step learns its place and the card whose verse it is about. A card is an
+ * artwork to collect unless its id is in `repeatedScenes`.
  */
 export const createCatalog = ({
   heroes,
   badges: families = [],
   ...content
 }) => {
-  const lessons = content.lessons.map(describeLesson);
+  const repeatedScenes = new Set(content.repeatedScenes);
+  const lessons = content.lessons.map(lesson =>
+    describeLesson(lesson, repeatedScenes),
+  );
   const badges = listBadges(families);
   const lessonsById = new Map(lessons.map(lesson => [lesson.id, lesson]));
   return {

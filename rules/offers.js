@@ -85,7 +85,7 @@ export const offerQuiz = (catalog, learner, time) =>
 const lackingArtworks = (catalog, learner) =>
   catalog.lessons
     .filter(lesson => !lessonRecord(learner, lesson))
-    .flatMap(lesson => lesson.cards)
+    .flatMap(lesson => lesson.artworks)
     .filter(card => !learner.records.has(recordKeys.artwork(card.sceneId)));
 
 export const lacksArtwork = (catalog, learner) =>

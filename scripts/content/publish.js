@@ -2,7 +2,7 @@ import path from 'node:path';
 import { listEditions, openEdition } from '../bibles/index.js';
 import { BUILT_CONTENT } from '../paths.js';
 import { whenStale } from '../whenStale.js';
-import { lessonsByBook } from './lessons.js';
+import { lessonsByBook, sceneIds } from './lessons.js';
 import { removeStale, versionOf, writeFiles } from './output.js';
 import { passageFiles } from './passageFiles.js';
 import { RECIPE } from './recipe.js';
@@ -47,6 +47,15 @@ const sceneFiles = ({ scenes }) =>
     Object.entries(scenes).map(([book, own]) => [`scenes/${book}.json`, own]),
   );
 
+/** The cards whose picture, their book's default, an earlier card already has. */
+const repeatedScenes = ({ lessons, scenes }) =>
+  lessonsByBook(lessons).flatMap(([book, own]) =>
+    own
+      .flatMap(sceneIds)
+      .filter(id => !scenes[book][id])
+      .slice(1),
+  );
+
 const catalogOf = (
   { lessons, heroes, portraits, badges, prayers },
   editions,
@@ -78,7 +87,10 @@ export const publishContent = async ({ log }) => {
   ]);
 
   // The catalog comes last, since its version vouches for the rest.
-  const catalog = catalogOf(sources, editions);
+  const catalog = {
+    ...catalogOf(sources, editions),
+    repeatedScenes: repeatedScenes(sources),
+  };
   const version = versionOf(BUILT_CONTENT, catalog);
   writeFiles(BUILT_CONTENT, { 'catalog.json': { version, ...catalog } });
 };

@@ -1,5 +1,6 @@
 // Reads what `npm run content` built: all eleven editions where they are installed.
 import path from 'node:path';
+import { BOOK_SCENE, createCatalog } from '../../../rules/catalog.js';
 import { readJson } from '../../../scripts/bibles/files.js';
 import { dropUnmatchedQuotes } from '../../../scripts/content/exercises/quotes.js';
 import { cardRefs } from '../../../scripts/content/lessons.js';
@@ -83,4 +84,16 @@ describe.each(Object.keys(built('bookNames')))('story lines in %s', code => {
       EXPECT_SOLVABLE[type](exercises[index], story);
     }
   });
+});
+
+test('no picture is collected twice', () => {
+  const pictures = createCatalog(built('catalog')).lessons.flatMap(
+    ({ book, artworks }) =>
+      artworks.map(({ sceneId }) => {
+        const scenes = built(`scenes/${book}`);
+        return JSON.stringify(scenes[sceneId] ?? scenes[BOOK_SCENE]);
+      }),
+  );
+  expect(pictures.length).toBeGreaterThan(150);
+  expect(new Set(pictures).size).toBe(pictures.length);
 });

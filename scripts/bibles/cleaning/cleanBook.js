@@ -40,7 +40,7 @@ const STEPS = {
     dropSubscription,
   ],
   LSG: [
-    replacing(STRAY_SPACES),
+    replacing(STRAY_SPACES, ['Vat’en', 'Va-t’en']),
     splitTitles(
       /^((?:Au chef|Cantique|De David|De Salomon|Des fils|Hymne|Louange|Prière|Psaume).*)\n/,
       row => row.verse === 1,

@@ -45,17 +45,19 @@ const Thumbnail = ({ card }) => {
 
 const LessonArtworks = ({ lessonId }) => {
   const { t } = useTranslation();
+  const { artworks } = useCatalog().lesson(lessonId);
+  if (artworks.length === 0) {
+    return null;
+  }
   return (
     <Card>
       <Type variant="smallStrong" color={colors.goldPale}>
         {t('finish.artworks')}
       </Type>
       <View style={layout.row}>
-        {useCatalog()
-          .lesson(lessonId)
-          .cards.map(card => (
-            <Thumbnail key={card.sceneId} card={card} />
-          ))}
+        {artworks.map(card => (
+          <Thumbnail key={card.sceneId} card={card} />
+        ))}
       </View>
     </Card>
   );
