@@ -27,10 +27,10 @@ const LANDMARKS = {
 
 const PORTRAITS_SHOWN = 3;
 
-/** The heroes to show: the first still to be earned, filled up with earned ones. */
+/** The heroes to show: the one last earned, and the next. */
 const featured = heroes => {
   const next = heroes.findIndex(({ status }) => status !== 'earned');
-  const first = Math.min(next < 0 ? 0 : next, heroes.length - PORTRAITS_SHOWN);
+  const first = Math.min(next - 1, heroes.length - PORTRAITS_SHOWN);
   return heroes.slice(Math.max(0, first)).slice(0, PORTRAITS_SHOWN);
 };
 
