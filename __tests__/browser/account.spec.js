@@ -1,5 +1,6 @@
 import { openContent } from './support/content.js';
 import { createAccount, lessonEvents } from './support/history.js';
+import { restart } from './support/restart.js';
 import { expect, test } from './support/test.js';
 
 const signOut = async (learner, warning) => {
@@ -71,7 +72,7 @@ test('the Bible and the daily goal change at once, and are kept', async ({
     .poll(async () => (await account.state()).user)
     .toMatchObject({ dailyGoal: 200, translation: 'KJV' });
 
-  await page.reload();
+  await restart(page);
   await expect(learner.named('progressbar', t('goals.title'))).toHaveAttribute(
     'aria-valuemax',
     '200',

@@ -4,6 +4,7 @@ import { BUILD } from '../../scripts/paths.js';
 import { expectTidy } from './support/audit.js';
 import { literally } from './support/controls.js';
 import { openLearner } from './support/learner.js';
+import { restart } from './support/restart.js';
 import { expect, test } from './support/test.js';
 import { tourLesson, tourMe, tourSignUp, tourToday } from './support/tours.js';
 import { ASSETS_WITHOUT_BIBLES } from './support/withoutBibles.js';
@@ -137,7 +138,7 @@ test.describe('changing language', () => {
     const [card] = await korean.startLesson('gen-creation');
     await korean.play([card]);
 
-    await page.reload();
+    await restart(page);
     await expect(korean.heading('tabs.today')).toBeVisible();
     expect(languagesFetched(site)).toEqual(['en', 'ko']);
   });

@@ -2,6 +2,7 @@ import { MINUTE } from '../../rules/dates.js';
 import { event } from '../server/events.js';
 import { missEvents } from './support/history.js';
 import { openLearner } from './support/learner.js';
+import { restart } from './support/restart.js';
 import { expect, test } from './support/test.js';
 
 const LESSON = 'gen-creation';
@@ -48,7 +49,7 @@ test('a run resumes at the same step after leaving, and after a reload', async (
   expect(await learner.shownStep(steps)).toBe(steps[2]);
 
   await learner.play(steps.slice(2, 5));
-  await page.reload();
+  await restart(page);
   await expect(learner.xp(30)).toBeVisible();
   await learner.startLesson(LESSON, 'resume');
   expect(await learner.playOut(steps)).toEqual(steps.slice(5));
@@ -167,7 +168,7 @@ test('a phone’s clock put three hours ahead wins no heart', async ({
   await account.seed(missEvents(visitor.catalog.lesson(LESSON), 5));
   await visitor.signIn(account);
   await clock.setPage(Date.now() + 180 * MINUTE);
-  await page.reload();
+  await restart(page);
   await visitor.pray();
 
   await expect.poll(account.progress).toMatchObject({ hearts: 0, xp: 5 });

@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import fs from 'node:fs/promises';
 import { PNG } from 'pngjs';
 import { DAY } from '../../rules/dates.js';
+import { restart } from './support/restart.js';
 import { expect, test as base } from './support/test.js';
 
 const readerOf = (page, learner) => {
@@ -16,7 +17,7 @@ const readerOf = (page, learner) => {
     verse: number => learner.row(String(number)),
     passage: passage => button('reader.choosePassage', { passage }),
     reopen: async () => {
-      await page.reload();
+      await restart(page);
       await tab('bible').click();
     },
     goTo: async reference => {
@@ -125,7 +126,7 @@ test('a remembered place locks when Premium ends', async ({
   clock,
 }) => {
   await reader.goTo('John 3');
-  await reader.verse(16).waitFor();
+  await reader.named('heading', 'John 3').waitFor();
   await clock.advance(20 * DAY);
   await reader.reopen();
   await expect(reader.named('heading', 'John 3')).toBeVisible();
